@@ -1,0 +1,111 @@
+"""Operator configuration, read from the environment and `.env`. See `.env.example`."""
+
+from typing import Annotated, Self
+from urllib.parse import unquote
+
+from pydantic import (
+    BeforeValidator,
+    Field,
+    FilePath,
+    HttpUrl,
+    PositiveFloat,
+    PositiveInt,
+    PostgresDsn,
+    SecretStr,
+    ValidationError,
+    field_validator,
+    model_validator,
+)
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict, SettingsError
+
+# Each group configures one feature, so either all of its settings are present or none.
+SETTING_GROUPS = (
+    ("apns_key_file", "apns_key_id", "apns_team_id"),
+    ("smtp_host", "smtp_sender", "operator_email"),
+    ("smtp_username", "smtp_password"),
+)
+
+
+def split_host_list(value: object) -> object:
+    return value.lower().replace(",", " ").split() if isinstance(value, str) else value
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(env_file=".env", env_ignore_empty=True)
+
+    database_url: PostgresDsn
+
+    gh_base_url: HttpUrl = HttpUrl("https://apply.gh.or.kr")
+    data_go_kr_base_url: HttpUrl = HttpUrl("https://apis.data.go.kr")
+    data_go_kr_service_key: SecretStr | None = None
+    gh_poll_seconds: PositiveFloat = 180
+    lh_poll_seconds: PositiveFloat = 180
+    myhome_poll_seconds: PositiveFloat = 600
+
+    user_agent: str = "Jipkkachi/1.0 (public housing announcement alerts)"
+    crawl_delay_seconds: float = Field(default=2, ge=0)
+    robots_exempt_hosts: Annotated[list[str], NoDecode, BeforeValidator(split_host_list)] = []
+    upstream_ca_file: FilePath | None = None
+    upstream_tls_ciphers: str | None = None
+
+    fcm_base_url: HttpUrl = HttpUrl("https://fcm.googleapis.com")
+    fcm_service_account_file: FilePath | None = None
+    apns_base_url: HttpUrl = HttpUrl("https://api.push.apple.com")
+    apns_key_file: FilePath | None = None
+    apns_key_id: str | None = None
+    apns_team_id: str | None = None
+    apns_topic: str = "kr.jipkkachi.app"
+    device_requests_per_minute: PositiveInt = 600
+
+    price_requests_per_second: PositiveFloat = 4
+    price_requests_per_day: PositiveInt = 9000
+
+    molit_news_feed_url: HttpUrl = HttpUrl(
+        "https://www.molit.go.kr/dev/board/board_rss.jsp?rss_id=NEWS"
+    )
+    gyeonggi_news_feed_url: HttpUrl = HttpUrl("https://gnews.gg.go.kr/rss/gnewsRssBodo.do")
+    extra_news_feeds: dict[str, HttpUrl] = {}
+
+    guide_file: FilePath | None = None
+    ads_file: FilePath | None = None
+
+    smtp_host: str | None = None
+    smtp_port: int = Field(default=587, ge=1, le=65535)
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_sender: str | None = None
+    operator_email: str | None = None
+
+    @field_validator("data_go_kr_service_key")
+    @classmethod
+    def decode_service_key(cls, key: SecretStr | None) -> SecretStr | None:
+        """Accept both forms that the portal issues; httpx percent-encodes the decoded form."""
+        return None if key is None else SecretStr(unquote(key.get_secret_value().strip()))
+
+    @model_validator(mode="after")
+    def check_setting_groups(self) -> Self:
+        for group in SETTING_GROUPS:
+            present = [name.upper() for name in group if getattr(self, name) is not None]
+            missing = [name.upper() for name in group if getattr(self, name) is None]
+            if present and missing:
+                raise ValueError(f"{', '.join(missing)} must be set together with {present[0]}")
+        return self
+
+
+def load_settings() -> Settings:
+    """Read the settings, or exit with a message that names each invalid variable.
+
+    The message omits the values, because they can be secrets.
+    """
+    try:
+        return Settings()
+    except SettingsError as error:
+        raise SystemExit(f"Invalid configuration: {error}") from None
+    except ValidationError as error:
+        problems = [
+            f"{str(problem['loc'][0]).upper()}: {problem['msg']}"
+            if problem["loc"]
+            else problem["msg"]
+            for problem in error.errors()
+        ]
+        raise SystemExit(f"Invalid configuration: {'; '.join(problems)}") from None

@@ -1,0 +1,75 @@
+import os
+from pathlib import Path
+
+import psycopg
+import pytest
+from hypothesis import settings as hypothesis_settings
+from psycopg import sql
+
+from app.config import Settings
+from app.context import open_context
+from dev.databases import create_temporary_database
+from tests.support.api import open_api_client
+from tests.support.clock import FakeClock
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def migrated_database_url():
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture
+def database_url(migrated_database_url):
+    """The URL of the session's database, with every table empty."""
+    with psycopg.connect(migrated_database_url) as connection:
+        table_names = connection.execute(
+            "SELECT tablename FROM pg_tables"
+            " WHERE schemaname = 'public' AND tablename <> 'alembic_version'"
+        )
+        identifiers = sql.SQL(", ").join(sql.Identifier(name) for (name,) in table_names)
+        connection.execute(sql.SQL("TRUNCATE {} RESTART IDENTITY").format(identifiers))
+    return migrated_database_url
+
+
+@pytest.fixture
+def settings(database_url, monkeypatch):
+    """Default settings, independent of the developer's environment and `.env` file."""
+    for field_name in Settings.model_fields.keys() - {"database_url"}:
+        monkeypatch.delenv(field_name.upper(), raising=False)
+    return Settings(_env_file=None, database_url=database_url, crawl_delay_seconds=0)
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+async def context(settings, clock):
+    async with open_context(settings, clock) as server_context:
+        yield server_context
+
+
+@pytest.fixture
+async def session(context):
+    async with context.create_session() as database_session:
+        yield database_session
+
+
+@pytest.fixture
+async def api_client(settings, clock):
+    async with open_api_client(settings, clock) as client:
+        yield client
+
+
+@pytest.fixture(scope="session")
+def samples_directory():
+    """Captures of the real upstream services. They belong to their publishers."""
+    directory = os.environ.get("UPSTREAM_SAMPLES_DIRECTORY")
+    if not directory:
+        pytest.skip("UPSTREAM_SAMPLES_DIRECTORY is not set")
+    return Path(directory)
