@@ -1,14 +1,17 @@
 import os
+import socket
 from pathlib import Path
 
 import psycopg
 import pytest
 from hypothesis import settings as hypothesis_settings
 from psycopg import sql
+from pydantic import HttpUrl
 
 from app.config import Settings
 from app.context import open_context
 from dev.databases import create_temporary_database
+from dev.loopback import LOOPBACK_HOST
 from tests.support.api import open_api_client
 from tests.support.clock import FakeClock
 
@@ -35,12 +38,27 @@ def database_url(migrated_database_url):
     return migrated_database_url
 
 
+@pytest.fixture(scope="session")
+def refusing_url():
+    """A loopback URL that refuses connections, because its socket is bound but never listens."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind((LOOPBACK_HOST, 0))
+        yield f"http://{LOOPBACK_HOST}:{bound_socket.getsockname()[1]}"
+
+
 @pytest.fixture
-def settings(database_url, monkeypatch):
-    """Default settings, independent of the developer's environment and `.env` file."""
+def settings(database_url, refusing_url, monkeypatch):
+    """Settings that ignore the developer's environment and `.env` file, and name no real site."""
     for field_name in Settings.model_fields.keys() - {"database_url"}:
         monkeypatch.delenv(field_name.upper(), raising=False)
-    return Settings(_env_file=None, database_url=database_url, crawl_delay_seconds=0)
+    upstream_urls = {
+        field_name: f"{refusing_url}{field.default.path}"
+        for field_name, field in Settings.model_fields.items()
+        if isinstance(field.default, HttpUrl)
+    }
+    return Settings(
+        _env_file=None, database_url=database_url, crawl_delay_seconds=0, **upstream_urls
+    )
 
 
 @pytest.fixture
