@@ -1,0 +1,56 @@
+"""The push outbox tables."""
+
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import BigInteger, Column, Index, text
+from sqlmodel import Field, SQLModel
+
+from app.database import create_enum_type
+from app.devices.enums import Platform
+
+
+class PushState(StrEnum):
+    PENDING = "pending"
+    # The platform accepted the push.
+    SENT = "sent"
+    # The platform refused the push, and would refuse the same request again.
+    REJECTED = "rejected"
+    # The announcement closed, or the device was deleted or stopped following it.
+    DISCARDED = "discarded"
+
+
+class EnqueuedAnnouncement(SQLModel, table=True):
+    """Marks an announcement as matched against the devices. It outlives the pruned outbox rows."""
+
+    __tablename__ = "enqueued_announcements"
+
+    announcement_id: str = Field(primary_key=True)
+
+
+class OutboxEntry(SQLModel, table=True):
+    """The push of one announcement to one device.
+
+    The table has no foreign keys: their per-row checks would dominate the matching time, and a
+    concurrent device deletion would abort the collector's transaction. The dispatcher discards
+    orphaned entries.
+    """
+
+    __tablename__ = "push_outbox"
+    __table_args__ = (
+        Index(
+            "ix_push_outbox_pending",
+            "platform",
+            "due_at",
+            postgresql_where=text("state = 'pending'"),
+        ),
+    )
+
+    device_id: int = Field(primary_key=True, sa_type=BigInteger)
+    announcement_id: str = Field(primary_key=True)
+    # Copied from the device, so that claiming for one platform never scans the other's backlog.
+    platform: Platform = Field(sa_column=Column(create_enum_type(Platform), nullable=False))
+    state: PushState = Field(sa_column=Column(create_enum_type(PushState), nullable=False))
+    # The earliest time of the next attempt; for a finished entry, the time when it finished.
+    due_at: datetime
+    failure_count: int
