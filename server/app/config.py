@@ -1,6 +1,6 @@
 """Operator configuration, read from the environment and `.env`. See `.env.example`."""
 
-from typing import Annotated, Self
+from typing import Annotated, Literal, Self
 from urllib.parse import unquote
 
 from pydantic import (
@@ -18,12 +18,21 @@ from pydantic import (
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict, SettingsError
 
+LogLevel = Literal["DEBUG", "INFO", "WARNING", "ERROR"]
+
 # Each group configures one feature, so either all of its settings are present or none.
 SETTING_GROUPS = (
     ("apns_key_file", "apns_key_id", "apns_team_id"),
     ("smtp_host", "smtp_sender", "operator_email"),
     ("smtp_username", "smtp_password"),
 )
+
+
+class ConfigurationError(SystemExit):
+    """Stops start-up without a traceback. `problem` starts with the name of the variable."""
+
+    def __init__(self, problem: str) -> None:
+        super().__init__(f"Invalid configuration: {problem}")
 
 
 def split_host_list(value: object) -> object:
@@ -34,6 +43,7 @@ class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_file=".env", env_ignore_empty=True)
 
     database_url: PostgresDsn
+    log_level: Annotated[LogLevel, BeforeValidator(str.upper)] = "INFO"
 
     gh_base_url: HttpUrl = HttpUrl("https://apply.gh.or.kr")
     data_go_kr_base_url: HttpUrl = HttpUrl("https://apis.data.go.kr")
@@ -100,7 +110,7 @@ def load_settings() -> Settings:
     try:
         return Settings()
     except SettingsError as error:
-        raise SystemExit(f"Invalid configuration: {error}") from None
+        raise ConfigurationError(str(error)) from None
     except ValidationError as error:
         problems = [
             f"{str(problem['loc'][0]).upper()}: {problem['msg']}"
@@ -108,4 +118,4 @@ def load_settings() -> Settings:
             else problem["msg"]
             for problem in error.errors()
         ]
-        raise SystemExit(f"Invalid configuration: {'; '.join(problems)}") from None
+        raise ConfigurationError("; ".join(problems)) from None

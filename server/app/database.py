@@ -5,14 +5,23 @@ from contextlib import asynccontextmanager
 from enum import StrEnum
 from typing import Any, TypeVar
 
+import psycopg
 from pydantic import BaseModel, PostgresDsn
-from sqlalchemy import URL, Dialect, Enum, TypeDecorator, func, make_url
+from sqlalchemy import URL, Dialect, Enum, TypeDecorator, exc, func, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-CONNECT_TIMEOUT_SECONDS = 5
+# The TCP parameters detect a server that disappeared without closing its connections.
+CONNECTION_PARAMETERS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "tcp_user_timeout": 30_000,
+}
+# The database is unreachable, or the pool has no free connection. A later attempt can succeed.
+DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
 ModelT = TypeVar("ModelT", bound=BaseModel)
 
@@ -24,11 +33,19 @@ def to_driver_url(database_url: PostgresDsn | str) -> URL:
 def create_database_engine(database_url: PostgresDsn) -> AsyncEngine:
     return create_async_engine(
         to_driver_url(database_url),
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args=CONNECTION_PARAMETERS,
         # Replaces pooled connections that a database restart has closed.
         pool_pre_ping=True,
         # Statement parameters include push tokens, which must not appear in logged exceptions.
         hide_parameters=True,
+    )
+
+
+async def open_direct_connection(database_url: PostgresDsn) -> psycopg.AsyncConnection:
+    """Open an autocommit connection outside the pool, as LISTEN requires."""
+    libpq_url = make_url(str(database_url)).set(drivername="postgresql")
+    return await psycopg.AsyncConnection.connect(
+        libpq_url.render_as_string(hide_password=False), autocommit=True, **CONNECTION_PARAMETERS
     )
 
 

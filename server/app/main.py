@@ -4,15 +4,21 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
 from app.ads.router import router as ads_router
+from app.ads.service import load_ads
+from app.announcements.cache import AnnouncementCache
+from app.announcements.changes import open_change_feed
 from app.announcements.router import router as announcements_router
 from app.clock import Clock, get_current_time
 from app.config import Settings, load_settings
 from app.context import open_context
 from app.devices.router import router as devices_router
+from app.error_handlers import add_error_handlers
 from app.guide.router import router as guide_router
 from app.health.router import router as health_router
+from app.log_config import configure_logging
 from app.news.router import router as news_router
 from app.prices.router import router as prices_router
 
@@ -30,11 +36,21 @@ ROUTERS = (
 def create_app(settings: Settings | None = None, clock: Clock = get_current_time) -> FastAPI:
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-        async with open_context(settings or load_settings(), clock) as context:
+        app_settings = settings or load_settings()
+        configure_logging(app_settings.log_level)
+        app.state.ads = load_ads(app_settings.ads_file)
+        async with (
+            open_context(app_settings, clock) as context,
+            open_change_feed(app_settings.database_url) as change_feed,
+        ):
             app.state.context = context
+            app.state.announcement_cache = AnnouncementCache(context)
+            app.state.change_feed = change_feed
             yield
 
     app = FastAPI(title="Jipkkachi API", version="1.0.0", lifespan=run_lifespan)
+    app.add_middleware(GZipMiddleware)
+    add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
     return app

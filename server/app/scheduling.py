@@ -1,6 +1,8 @@
-"""The description of a periodic job. Each feature's `jobs.py` yields these to the worker."""
+"""Periodic jobs, which each feature's `jobs.py` passes to the worker, and background tasks."""
 
-from collections.abc import Awaitable, Callable
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable, Coroutine
+from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
 
 
@@ -11,3 +13,15 @@ class Job:
     name: str
     interval_seconds: float
     run: Callable[[], Awaitable[object]]
+
+
+@asynccontextmanager
+async def run_in_background(coroutine: Coroutine[None, None, None]) -> AsyncIterator[None]:
+    """Run `coroutine` as a task until the block ends, then cancel it and await its cleanup."""
+    task = asyncio.create_task(coroutine)
+    try:
+        yield
+    finally:
+        task.cancel()
+        with suppress(asyncio.CancelledError):
+            await task

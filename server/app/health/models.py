@@ -19,6 +19,7 @@ class HealthRecord(SQLModel, table=True):
     last_success_at: datetime | None = None
     # The time of the first failure after the last success.
     failing_since: datetime | None = None
+    last_failure_at: datetime | None = None
     last_error: str | None = None
     # Set by the failure mail and cleared by the recovery mail.
     failure_mailed_at: datetime | None = None

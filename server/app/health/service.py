@@ -55,28 +55,17 @@ async def upsert_record(
     context: ServerContext, name: str, state: ComponentState, last_error: str | None = None
 ) -> None:
     now = context.clock()
-    is_failing = state is ComponentState.FAILING
     success_time = now if state is ComponentState.OK else None
+    failure_time = now if state is ComponentState.FAILING else None
+    outcome = {"state": state, "last_failure_at": failure_time, "last_error": last_error}
+    history = {
+        "last_success_at": success_time or HealthRecord.last_success_at,
+        "failing_since": failure_time and func.coalesce(HealthRecord.failing_since, failure_time),
+    }
     statement = (
         insert(HealthRecord)
-        .values(
-            name=name,
-            state=state,
-            last_error=last_error,
-            last_success_at=success_time,
-            failing_since=now if is_failing else None,
-        )
-        .on_conflict_do_update(
-            index_elements=["name"],
-            set_={
-                "state": state,
-                "last_error": last_error,
-                "last_success_at": func.coalesce(success_time, HealthRecord.last_success_at),
-                "failing_since": (
-                    func.coalesce(HealthRecord.failing_since, now) if is_failing else None
-                ),
-            },
-        )
+        .values(name=name, last_success_at=success_time, failing_since=failure_time, **outcome)
+        .on_conflict_do_update(index_elements=["name"], set_=outcome | history)
     )
     async with context.engine.begin() as connection:
         await connection.execute(statement)

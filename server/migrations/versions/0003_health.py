@@ -14,6 +14,7 @@ def upgrade() -> None:
         sa.Column("state", sa.String(32), nullable=False),
         sa.Column("last_success_at", sa.DateTime(timezone=True)),
         sa.Column("failing_since", sa.DateTime(timezone=True)),
+        sa.Column("last_failure_at", sa.DateTime(timezone=True)),
         sa.Column("last_error", sa.String),
         sa.Column("failure_mailed_at", sa.DateTime(timezone=True)),
     )
