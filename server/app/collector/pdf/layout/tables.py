@@ -1,0 +1,137 @@
+"""Finds ruled tables and resolves their merged cells into a rectangular grid."""
+
+from dataclasses import dataclass, field
+from functools import cached_property
+from typing import Any
+
+from pdfplumber.table import edges_to_intersections, intersections_to_cells, merge_edges
+
+from app.collector.pdf.layout.lines import TextLine, build_lines, join_wrapped_lines
+from app.collector.pdf.layout.pages import Box, Character, Page
+from app.text import remove_whitespace
+
+RULE_TOLERANCE = 2
+MIN_RULE_LENGTH = 5
+
+Edge = dict[str, Any]
+
+
+@dataclass(eq=False)
+class Cell:
+    """Compared by identity: a merged cell is one object at several positions of the grid."""
+
+    box: Box
+    page_number: int
+    characters: list[Character] = field(default_factory=list)
+
+    @cached_property
+    def lines(self) -> list[TextLine]:
+        return build_lines(self.characters, self.page_number)
+
+    @cached_property
+    def text(self) -> str:
+        return join_wrapped_lines(self.lines)
+
+    @cached_property
+    def compact_text(self) -> str:
+        return remove_whitespace(self.text)
+
+
+@dataclass(frozen=True)
+class Table:
+    box: Box
+    page_number: int
+    rows: list[list[Cell]]
+    row_tops: list[float]
+    column_lefts: list[float]
+
+    @property
+    def cells(self) -> list[Cell]:
+        return list_distinct_cells([cell for row in self.rows for cell in row])
+
+
+def list_distinct_cells(cells: list[Cell]) -> list[Cell]:
+    """Return each non-empty cell once, in order."""
+    return [cell for cell in dict.fromkeys(cells) if cell.text]
+
+
+def find_tables(page: Page) -> list[Table]:
+    """Return the tables of `page`, with cells that hold no characters yet."""
+    edges = [
+        edge
+        for edge in merge_collinear_edges([create_edge(rule) for rule in page.rules])
+        if max(edge["width"], edge["height"]) >= MIN_RULE_LENGTH
+    ]
+    tables = []
+    for connected_edges in group_connected_edges(edges):
+        framed_edges = merge_collinear_edges(connected_edges + create_frame(connected_edges))
+        intersections = edges_to_intersections(framed_edges, RULE_TOLERANCE, RULE_TOLERANCE)
+        cell_boxes = [Box(*bounds) for bounds in intersections_to_cells(intersections)]
+        # A single cell is a frame around ordinary text.
+        if len(cell_boxes) > 1:
+            tables.append(build_grid(cell_boxes, page.number))
+    return tables
+
+
+def create_edge(rule: Box) -> Edge:
+    """Return the center line of `rule` in pdfplumber's representation."""
+    left, top, right, bottom = rule
+    is_horizontal = right - left >= bottom - top
+    if is_horizontal:
+        top = bottom = (top + bottom) / 2
+    else:
+        left = right = (left + right) / 2
+    bounds = {"x0": left, "x1": right, "top": top, "bottom": bottom}
+    size = {"width": right - left, "height": bottom - top}
+    return {**bounds, **size, "orientation": "h" if is_horizontal else "v"}
+
+
+def merge_collinear_edges(edges: list[Edge]) -> list[Edge]:
+    return merge_edges(edges, RULE_TOLERANCE, RULE_TOLERANCE, RULE_TOLERANCE, RULE_TOLERANCE)
+
+
+def group_connected_edges(edges: list[Edge]) -> list[list[Edge]]:
+    groups: list[list[Edge]] = []
+    for edge in edges:
+        merged_group, separate_groups = [edge], []
+        for group in groups:
+            if any(are_touching(edge, member) for member in group):
+                merged_group += group
+            else:
+                separate_groups.append(group)
+        groups = [*separate_groups, merged_group]
+    return [group for group in groups if len(group) > 1]
+
+
+def are_touching(first: Edge, second: Edge) -> bool:
+    return bool(
+        first["top"] - RULE_TOLERANCE <= second["bottom"]
+        and second["top"] - RULE_TOLERANCE <= first["bottom"]
+        and first["x0"] - RULE_TOLERANCE <= second["x1"]
+        and second["x0"] - RULE_TOLERANCE <= first["x1"]
+    )
+
+
+def create_frame(edges: list[Edge]) -> list[Edge]:
+    """Many tables have no outer border, and would lose their first and last columns."""
+    left, right = min(edge["x0"] for edge in edges), max(edge["x1"] for edge in edges)
+    top, bottom = min(edge["top"] for edge in edges), max(edge["bottom"] for edge in edges)
+    return [create_edge(Box(x, top, x, bottom)) for x in (left, right)] + [
+        create_edge(Box(left, y, right, y)) for y in (top, bottom)
+    ]
+
+
+def build_grid(cell_boxes: list[Box], page_number: int) -> Table:
+    row_tops = sorted({box.top for box in cell_boxes})
+    column_lefts = sorted({box.left for box in cell_boxes})
+    rows = [[Cell(Box(x, y, x, y), page_number) for x in column_lefts] for y in row_tops]
+    for box in cell_boxes:
+        cell = Cell(box, page_number)
+        column_indexes = [i for i, x in enumerate(column_lefts) if box.left <= x < box.right]
+        for row, top in zip(rows, row_tops, strict=True):
+            if box.top <= top < box.bottom:
+                for column_index in column_indexes:
+                    row[column_index] = cell
+    right, bottom = max(box.right for box in cell_boxes), max(box.bottom for box in cell_boxes)
+    bounds = Box(column_lefts[0], row_tops[0], right, bottom)
+    return Table(bounds, page_number, rows, row_tops, column_lefts)
