@@ -2,9 +2,10 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import literal, select
+import sqlalchemy
+from sqlalchemy import literal
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete, update
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.announcements.enums import AnnouncementStatus
@@ -30,7 +31,7 @@ async def enqueue_pushes(session: AsyncSession, announcement: Announcement, now:
     """
     if not await mark_enqueued(session, announcement):
         return 0
-    matching_entries = select(
+    matching_entries = sqlalchemy.select(
         col(Device.id),
         literal(announcement.id),
         col(Device.platform),
@@ -96,7 +97,7 @@ async def discard_closed_pushes(session: AsyncSession, now: datetime) -> None:
     """Finish pending entries of closed announcements, also those that no dispatcher claims."""
     is_pending = col(OutboxEntry.state) == PushState.PENDING
     pending_ids = select(col(OutboxEntry.announcement_id)).where(is_pending)
-    announcements = await session.scalars(
+    announcements = await session.exec(
         select(Announcement).where(col(Announcement.id).in_(pending_ids))
     )
     closed_ids = [announcement.id for announcement in announcements if is_closed(announcement, now)]
