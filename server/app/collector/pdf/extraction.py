@@ -2,9 +2,10 @@
 
 from app.announcements.content import AnnouncementContent
 from app.collector.pdf.layout.blocks import read_blocks
+from app.collector.pdf.supply.units import extract_supply_units
 
 
 def extract_pdf_content(pdf_bytes: bytes) -> AnnouncementContent:
     """Raise `UnreadablePdfError` if the file is corrupt, encrypted or over a limit."""
-    read_blocks(pdf_bytes)
-    return AnnouncementContent()
+    blocks = read_blocks(pdf_bytes)
+    return AnnouncementContent(supply_units=extract_supply_units(blocks))

@@ -1,15 +1,19 @@
-"""Converts a PDF to its tables and the text lines outside them, in reading order."""
+"""Converts a PDF to its tables and the paragraphs outside them, in reading order."""
 
+import re
 from bisect import bisect_right
+from itertools import groupby
 
 from app.collector.pdf.layout.lines import TextLine, build_lines
 from app.collector.pdf.layout.pages import Character, Page, read_pages
+from app.collector.pdf.layout.paragraphs import Paragraph, build_paragraphs
 from app.collector.pdf.layout.tables import Cell, Table, find_tables
 
 # A baseline can lie on the bottom rule of its cell, so a point this far above it is tested.
 BASELINE_OFFSET = 2
+PAGE_NUMBER_PATTERN = re.compile(r"- ?\d+ ?-|\d+ ?/ ?\d+")
 
-Block = TextLine | Table
+Block = Paragraph | Table
 
 
 def read_blocks(pdf_bytes: bytes) -> list[Block]:
@@ -23,9 +27,11 @@ def build_page_blocks(page: Page) -> list[Block]:
     for character in page.characters:
         cell = find_cell(tables, character)
         (cell.characters if cell else body_characters).append(character)
-    blocks: list[Block] = [*build_lines(body_characters, page.number)]
-    blocks += [table for table in tables if table.cells]
-    return sorted(blocks, key=get_reading_position)
+    lines = build_lines(body_characters, page.number)
+    return arrange_blocks(
+        [line for line in lines if not PAGE_NUMBER_PATTERN.fullmatch(line.text)],
+        [table for table in tables if table.cells],
+    )
 
 
 def find_cell(tables: list[Table], character: Character) -> Cell | None:
@@ -37,7 +43,17 @@ def find_cell(tables: list[Table], character: Character) -> Cell | None:
     return None
 
 
-def get_reading_position(block: Block) -> tuple[float, float]:
-    if isinstance(block, Table):
-        return block.box.top, block.box.left
-    return block.baseline, block.left
+def arrange_blocks(lines: list[TextLine], tables: list[Table]) -> list[Block]:
+    left_margin = min((line.left for line in lines), default=0)
+    right_margin = max((line.right for line in lines), default=0)
+    table_tops = sorted(table.box.top for table in tables)
+    positioned_blocks: list[tuple[float, float, Block]] = [
+        (table.box.top, table.box.left, table) for table in tables
+    ]
+    for _, group in groupby(lines, key=lambda line: bisect_right(table_tops, line.baseline)):
+        consecutive_lines = list(group)
+        positioned_blocks += [
+            (consecutive_lines[0].baseline, left_margin, paragraph)
+            for paragraph in build_paragraphs(consecutive_lines, left_margin, right_margin)
+        ]
+    return [block for _, _, block in sorted(positioned_blocks, key=lambda entry: entry[:2])]

@@ -4,10 +4,16 @@ from dataclasses import dataclass, field
 from functools import cached_property
 from typing import Any
 
-from pdfplumber.table import edges_to_intersections, intersections_to_cells, merge_edges
+from pdfplumber.table import (
+    cells_to_tables,
+    edges_to_intersections,
+    intersections_to_cells,
+    merge_edges,
+)
 
 from app.collector.pdf.layout.lines import TextLine, build_lines, join_wrapped_lines
 from app.collector.pdf.layout.pages import Box, Character, Page
+from app.collector.pdf.layout.paragraphs import Paragraph, build_paragraphs
 from app.text import remove_whitespace
 
 RULE_TOLERANCE = 2
@@ -33,8 +39,17 @@ class Cell:
         return join_wrapped_lines(self.lines)
 
     @cached_property
+    def spaced_text(self) -> str:
+        """Keeps the numbers or words of different lines apart."""
+        return " ".join(line.text for line in self.lines)
+
+    @cached_property
     def compact_text(self) -> str:
         return remove_whitespace(self.text)
+
+    @cached_property
+    def paragraphs(self) -> list[Paragraph]:
+        return build_paragraphs(self.lines, self.box.left, self.box.right)
 
 
 @dataclass(frozen=True)
@@ -62,15 +77,25 @@ def find_tables(page: Page) -> list[Table]:
         for edge in merge_collinear_edges([create_edge(rule) for rule in page.rules])
         if max(edge["width"], edge["height"]) >= MIN_RULE_LENGTH
     ]
-    tables = []
-    for connected_edges in group_connected_edges(edges):
-        framed_edges = merge_collinear_edges(connected_edges + create_frame(connected_edges))
-        intersections = edges_to_intersections(framed_edges, RULE_TOLERANCE, RULE_TOLERANCE)
-        cell_boxes = [Box(*bounds) for bounds in intersections_to_cells(intersections)]
-        # A single cell is a frame around ordinary text.
-        if len(cell_boxes) > 1:
-            tables.append(build_grid(cell_boxes, page.number))
-    return tables
+    return [
+        build_grid([Box(*bounds) for bounds in table_cells], page.number)
+        for connected_edges in group_connected_edges(edges)
+        for table_cells in cells_to_tables(list(find_cell_boxes(connected_edges)))
+    ]
+
+
+def find_cell_boxes(connected_edges: list[Edge]) -> list[Box]:
+    framed_edges = merge_collinear_edges(connected_edges + create_frame(connected_edges))
+    intersections = edges_to_intersections(framed_edges, RULE_TOLERANCE, RULE_TOLERANCE)
+    boxes = [Box(*bounds) for bounds in intersections_to_cells(intersections)]
+    # A box that encloses all the others is a frame around ordinary text, not a cell.
+    frame = get_bounding_box(boxes) if boxes else None
+    return [box for box in boxes if box != frame]
+
+
+def get_bounding_box(boxes: list[Box]) -> Box:
+    lefts, tops, rights, bottoms = zip(*boxes, strict=True)
+    return Box(min(lefts), min(tops), max(rights), max(bottoms))
 
 
 def create_edge(rule: Box) -> Edge:
@@ -132,6 +157,4 @@ def build_grid(cell_boxes: list[Box], page_number: int) -> Table:
             if box.top <= top < box.bottom:
                 for column_index in column_indexes:
                     row[column_index] = cell
-    right, bottom = max(box.right for box in cell_boxes), max(box.bottom for box in cell_boxes)
-    bounds = Box(column_lefts[0], row_tops[0], right, bottom)
-    return Table(bounds, page_number, rows, row_tops, column_lefts)
+    return Table(get_bounding_box(cell_boxes), page_number, rows, row_tops, column_lefts)

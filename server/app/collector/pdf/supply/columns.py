@@ -1,0 +1,112 @@
+"""Assigns a role to each column of a table from its header path."""
+
+import re
+from dataclasses import dataclass
+from enum import Enum, auto
+from itertools import takewhile
+
+from app.collector.pdf.supply.headers import DataTable, HeaderPath
+from app.collector.pdf.supply.numbers import parse_money_unit
+
+
+class Role(Enum):
+    IGNORED = auto()
+    REGION = auto()
+    COMPLEX = auto()
+    UNIT_TYPE = auto()
+    CATEGORY = auto()
+    AREA = auto()
+    COUNT = auto()
+    DEPOSIT = auto()
+    RENT = auto()
+    SALE_PRICE = auto()
+    INSTALLMENT = auto()
+
+
+# The first pattern found in the header path, joined with ">", gives the role.
+ROLE_PATTERNS = (
+    # Conversions between deposit and rent, caps, examples and superseded values.
+    (
+        Role.IGNORED,
+        r"(?<!분양)전환|최대|최소|추가납부|증액|감액|증감|한도|상한|하한|할증|예시|가정\)",
+    ),
+    (Role.IGNORED, r"정정전|변경전|당초|시세|감정|확장|옵션|관리비|부가세(?!포함|별도)"),
+    (Role.INSTALLMENT, r"계약금|중도금|잔금|융자금"),
+    (Role.IGNORED, r"(?:연|년|연간|년간|총)임대료|임대료.*(?:[년연]\)|총액)"),
+    (Role.DEPOSIT, r"(?:보증금|전세금)(?!.*임대료)"),
+    (Role.RENT, r"(?:^|>)(?![^>]*보증금)[^>]*(?:임대료|월세)"),
+    (Role.SALE_PRICE, r"(?:주택가격|분양가|공급금액|공급가격|예정가격)[^>]*(?:>[합총]?계)?$"),
+    (Role.AREA, r"전용(?:면적)?(?:\([^>]*\))?$"),
+    (Role.IGNORED, r"건설|기존|대기|현재|차후|총세대|단지규모|층|면적|(?:^|>)공가[^>]*$|잔여예비"),
+    (
+        Role.COUNT,
+        r"모집(?!단위|대상$|지역|계층)|(?:공급|임대|금회)[^>]*(?:호수|세대|물량)|금회공급",
+    ),
+    (Role.COMPLEX, r"(?:단지|블록|블럭|지구|주택명|BL)명?(?:\([^>]*\))?$"),
+    (Role.UNIT_TYPE, r"공급형|주택형|형별|타입|평형|신청형|(?i:type)|^호$|^호실|상가번호"),
+    (Role.REGION, r"(?:지역|시·?군(?:·?구)?|지자체)명?$"),
+    (Role.CATEGORY, r"대상|계층|구분|구간|순위|자격|소득|공급유형|신청유형"),
+)
+AMOUNT_LABEL_PATTERN = re.compile(
+    r"보증금|전세금|임대료|월세|가격|분양가|금액|계약금|중도금|잔금|융자금"
+)
+GENERIC_LABEL_PATTERN = re.compile(r"(?:기본|표준)?임대조건|\((?:단위:)?[천만]?원\)")
+TOTAL_PATTERN = re.compile(r"[합소총]?계(?:\(.*\))?")
+UNIT_TYPE_PATTERN = re.compile(r"\d{2,3}(?:\.\d+)?(?:[A-Za-z형㎡(]|$)|\d+호")
+
+
+@dataclass(frozen=True)
+class Column:
+    index: int
+    role: Role
+    path: HeaderPath
+    group: str
+    """The applicant category in the header above an amount, such as 가군. Often empty."""
+    krw_per_unit: int
+
+
+def classify_columns(table: DataTable) -> list[Column]:
+    columns = []
+    for index, path in enumerate(table.header_paths):
+        role = classify_header(path)
+        if role is Role.CATEGORY and holds_unit_types(table, index):
+            role = Role.UNIT_TYPE
+        krw_per_unit = find_money_unit(path, table.unit_note)
+        columns.append(Column(index, role, path, get_column_group(path), krw_per_unit))
+    return columns
+
+
+def classify_header(path: HeaderPath) -> Role:
+    text = ">".join(path)
+    return next((role for role, pattern in ROLE_PATTERNS if re.search(pattern, text)), Role.IGNORED)
+
+
+def holds_unit_types(table: DataTable, column_index: int) -> bool:
+    texts = [row[column_index].compact_text for row in table.rows]
+    return sum(bool(UNIT_TYPE_PATTERN.match(text)) for text in texts) > len(texts) / 2
+
+
+def find_money_unit(path: HeaderPath, unit_note: str) -> int:
+    """Default to won: an amount that is really in thousands then fails the range check."""
+    return next(filter(None, map(parse_money_unit, [*reversed(path), unit_note])), 1)
+
+
+def get_column_group(path: HeaderPath) -> str:
+    upper_labels = takewhile(lambda label: not AMOUNT_LABEL_PATTERN.search(label), path)
+    return " ".join(GENERIC_LABEL_PATTERN.sub("", label) for label in upper_labels).strip()
+
+
+def select_columns(columns: list[Column], role: Role) -> list[Column]:
+    return [column for column in columns if column.role is role]
+
+
+def select_count_columns(columns: list[Column]) -> list[Column]:
+    """Return the columns whose sum is the number of households recruited in this round."""
+    candidates = select_columns(columns, Role.COUNT)
+    for keyword in ("모집", "금회"):
+        if preferred := [column for column in candidates if keyword in "".join(column.path)]:
+            candidates = preferred
+            break
+    if totals := [column for column in candidates if TOTAL_PATTERN.fullmatch(column.path[-1])]:
+        return [min(totals, key=lambda column: len(column.path))]
+    return [column for column in candidates if column.path[0] == candidates[0].path[0]]
