@@ -18,3 +18,8 @@ def clean_text(text: str) -> str:
 
 def remove_whitespace(text: str) -> str:
     return "".join(text.split())
+
+
+def clean_lines(text: str) -> str:
+    """Apply `clean_text` to each line, and drop empty lines."""
+    return "\n".join(filter(None, map(clean_text, text.splitlines())))

@@ -58,7 +58,7 @@ def find_periods(text: str, reference_date: date | None = None) -> list[Period]:
     position = 0
     while match := DATE_PATTERN.search(normalized_text, position):
         period, position = read_period(match, reference_date)
-        if period and not is_reversed(period):
+        if period and is_valid_period(period):
             periods.append(period)
     return periods
 
@@ -89,9 +89,11 @@ def get_end_bound(period: Period) -> tuple[date, time]:
     return period.end_date or date.min, period.end_time or time.max
 
 
-def is_reversed(period: Period) -> bool:
-    has_both_dates = period.start_date is not None and period.end_date is not None
-    return has_both_dates and get_end_bound(period) < get_start_bound(period)
+def is_valid_period(period: Period) -> bool:
+    """True if `period` has a date and does not end before it starts."""
+    if period.start_date and period.end_date:
+        return get_start_bound(period) <= get_end_bound(period)
+    return bool(period.start_date or period.end_date)
 
 
 def normalize_date_text(text: str) -> str:

@@ -3,7 +3,7 @@
 import asyncio
 import ssl
 from collections import defaultdict
-from collections.abc import AsyncIterator, Mapping
+from collections.abc import AsyncIterator, Awaitable, Callable, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from time import monotonic
@@ -11,11 +11,13 @@ from time import monotonic
 import httpx
 from protego import Protego
 
+from app.collector.urls import is_same_site, parse_web_url
 from app.config import Settings
 
 REQUEST_DEADLINE_SECONDS = 60
 DEFAULT_MAX_BYTES = 10 * 1024 * 1024
 ROBOTS_CACHE_SECONDS = 3600
+MAX_REDIRECT_COUNT = 5
 
 
 class UpstreamError(Exception):
@@ -30,10 +32,15 @@ class ResponseTooLargeError(UpstreamError):
     pass
 
 
+class ParseError(UpstreamError):
+    """A response does not have the expected format."""
+
+
 @dataclass(frozen=True)
 class UpstreamResponse:
     status_code: int
     body: bytes
+    redirect_location: str | None = None
 
 
 class UpstreamClient:
@@ -47,17 +54,36 @@ class UpstreamClient:
 
     async def fetch_page(self, url: str, max_bytes: int = DEFAULT_MAX_BYTES) -> bytes:
         """Fetch a website's page or file, obeying robots.txt and the crawl delay."""
-        page_url = httpx.URL(url)
-        await self._check_robots(page_url)
-        await self._wait_for_crawl_delay(page_url.host)
-        response = await self._send_request(page_url, max_bytes)
+        page_url = require_web_url(url)
+        response = await self._follow_redirects(page_url, max_bytes, self._apply_crawling_rules)
         if response.status_code != httpx.codes.OK:
             raise UpstreamError(f"{describe_url(page_url)} returned HTTP {response.status_code}")
         return response.body
 
     async def fetch_api(self, url: str, params: Mapping[str, str | int]) -> UpstreamResponse:
         """Call an API. Any HTTP status is returned, because the body identifies the error."""
-        return await self._send_request(httpx.URL(url, params=params), DEFAULT_MAX_BYTES)
+        api_url = require_web_url(url).copy_merge_params(params)
+        return await self._follow_redirects(api_url, DEFAULT_MAX_BYTES)
+
+    async def _follow_redirects(
+        self,
+        url: httpx.URL,
+        max_bytes: int,
+        prepare_request: Callable[[httpx.URL], Awaitable[None]] | None = None,
+    ) -> UpstreamResponse:
+        """Call `prepare_request` for every hop, so that a redirect cannot bypass it."""
+        for _ in range(MAX_REDIRECT_COUNT + 1):
+            if prepare_request:
+                await prepare_request(url)
+            response = await self._send_request(url, max_bytes)
+            if response.redirect_location is None:
+                return response
+            url = resolve_redirect(url, response.redirect_location)
+        raise UpstreamError(f"{describe_url(url)} exceeds {MAX_REDIRECT_COUNT} redirects")
+
+    async def _apply_crawling_rules(self, url: httpx.URL) -> None:
+        await self._check_robots(url)
+        await self._wait_for_crawl_delay(url)
 
     async def _check_robots(self, url: httpx.URL) -> None:
         if url.host in self._settings.robots_exempt_hosts:
@@ -71,23 +97,25 @@ class UpstreamClient:
 
     async def _fetch_robots(self, url: httpx.URL) -> Protego:
         """RFC 9309: a 4xx response allows every path, and a 5xx response allows none."""
-        await self._wait_for_crawl_delay(url.host)
-        response = await self._send_request(url.join("/robots.txt"), DEFAULT_MAX_BYTES)
+        response = await self._follow_redirects(
+            url.join("/robots.txt"), DEFAULT_MAX_BYTES, self._wait_for_crawl_delay
+        )
         if httpx.codes.is_server_error(response.status_code):
             raise UpstreamError(f"{url.host}/robots.txt returned HTTP {response.status_code}")
         body = response.body if response.status_code == httpx.codes.OK else b""
         return Protego.parse(body.decode(errors="replace"))
 
-    async def _wait_for_crawl_delay(self, host: str) -> None:
-        request_time = max(monotonic(), self._next_request_time[host])
-        self._next_request_time[host] = request_time + self._settings.crawl_delay_seconds
+    async def _wait_for_crawl_delay(self, url: httpx.URL) -> None:
+        request_time = max(monotonic(), self._next_request_time[url.host])
+        self._next_request_time[url.host] = request_time + self._settings.crawl_delay_seconds
         await asyncio.sleep(request_time - monotonic())
 
     async def _send_request(self, url: httpx.URL, max_bytes: int) -> UpstreamResponse:
         body = bytearray()
         try:
             async with (
-                asyncio.timeout(REQUEST_DEADLINE_SECONDS),
+                # httpx applies its timeout to each read, which a trickling body never exceeds.
+                asyncio.timeout(self._http_client.timeout.read),
                 self._http_client.stream("GET", url) as response,
             ):
                 async for chunk in response.aiter_bytes():
@@ -96,10 +124,32 @@ class UpstreamClient:
                         raise ResponseTooLargeError(
                             f"{describe_url(url)} exceeds max_bytes={max_bytes}"
                         )
-        except (httpx.HTTPError, TimeoutError) as error:
+        except (httpx.HTTPError, httpx.InvalidURL, UnicodeError, TimeoutError) as error:
             # The cause is dropped because httpx exceptions hold the URL with its service key.
-            raise UpstreamError(f"{describe_url(url)} failed: {type(error).__name__}") from None
-        return UpstreamResponse(response.status_code, bytes(body))
+            raise UpstreamError(f"{describe_url(url)} failed: {describe_error(error)}") from None
+        location = response.headers["Location"] if response.has_redirect_location else None
+        return UpstreamResponse(response.status_code, bytes(body), location)
+
+
+def require_web_url(url: str) -> httpx.URL:
+    web_url = parse_web_url(url)
+    if web_url is None:
+        raise UpstreamError(f"url={url.partition('?')[0]!r} is not a valid HTTP or HTTPS URL")
+    return web_url
+
+
+def resolve_redirect(url: httpx.URL, location: str) -> httpx.URL:
+    target_url = parse_web_url(location, url)
+    if target_url is None or not is_same_site(target_url, url):
+        raise UpstreamError(f"{describe_url(url)} redirects to another site")
+    # Servers behind a TLS proxy emit `http` locations; following one would drop encryption.
+    return target_url.copy_with(scheme="https") if url.scheme == "https" else target_url
+
+
+def describe_error(error: Exception) -> str:
+    """Keep the text of connection errors only: it names the TLS or DNS fault and holds no URL."""
+    error_name = type(error).__name__
+    return f"{error_name}: {error}" if isinstance(error, httpx.ConnectError) else error_name
 
 
 def describe_url(url: httpx.URL) -> str:
@@ -118,12 +168,13 @@ def create_tls_context(settings: Settings) -> ssl.SSLContext:
 
 @asynccontextmanager
 async def open_upstream_client(
-    settings: Settings, transport: httpx.AsyncBaseTransport | None = None
+    settings: Settings,
+    transport: httpx.AsyncBaseTransport | None = None,
+    deadline_seconds: float = REQUEST_DEADLINE_SECONDS,
 ) -> AsyncIterator[UpstreamClient]:
     async with httpx.AsyncClient(
         headers={"User-Agent": settings.user_agent},
-        follow_redirects=True,
-        timeout=REQUEST_DEADLINE_SECONDS,
+        timeout=deadline_seconds,
         verify=create_tls_context(settings),
         transport=transport,
     ) as http_client:

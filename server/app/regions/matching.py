@@ -13,7 +13,7 @@ REGION_BY_STEM = {region.korean_name[:-1]: region for region in REGIONS}
 # A name must start a word: 분양주택 contains 양주, and 화성남양 contains 성남.
 WORD_START = r"(?:(?<![가-힣])|(?<=경기)|(?<=경기도))"
 # Words that start with a place name but mean something else, and 동 names such as 오산동.
-HOMONYMS = r"광주 ?광역|광주 ?전남|고양이|이천[만원]|미사용|김포공항|(?:오산|시흥|양평|성남|하남)동(?![가-힣])"
+HOMONYMS = r"광주 ?광역|고양이|이천[만원]|미사용|김포공항|(?:오산|시흥|양평|성남|하남)동(?![가-힣])"
 # The lazy compass prefix reads 서수원 as 수원 and leaves 남양주 whole.
 CITY_PATTERN = re.compile(rf"{WORD_START}[동서남북]??(?!{HOMONYMS})({'|'.join(REGION_BY_STEM)})")
 ALIAS_PATTERN_BY_DISTRICT_CODE = {
@@ -28,6 +28,7 @@ OTHER_PROVINCE_PATTERN = re.compile(
 GWANGJU_METROPOLIS_PATTERN = re.compile(
     r"광주 ?[·ㆍ,/]? ?전남|전남 ?[·ㆍ,/]? ?광주|광주시? (?:[동서남북]|광산)구|광주하남"
 )
+PROVINCE_WIDE_PATTERN = re.compile(r"(?:경기도?|도내|수도권) ?(?:내 )?전 ?지?역|31개 ?시\W?군")
 LIST_SEPARATOR_PATTERN = re.compile(r"[,·ㆍ‧・･/&+]| 및 ")
 
 
@@ -40,6 +41,10 @@ class Location:
 
 def is_outside_gyeonggi(address: str) -> bool:
     return OTHER_PROVINCE_PATTERN.match(clean_text(address)) is not None
+
+
+def is_province_wide(text: str) -> bool:
+    return PROVINCE_WIDE_PATTERN.search(clean_text(text)) is not None
 
 
 def locate_address(address: str) -> Location | None:

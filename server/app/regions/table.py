@@ -2,6 +2,8 @@
 
 from dataclasses import dataclass
 
+PROVINCE_CODE = "41"
+
 
 @dataclass(frozen=True)
 class District:

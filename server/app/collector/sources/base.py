@@ -1,0 +1,19 @@
+"""The interface between the pipeline and a source."""
+
+from datetime import date
+from typing import Protocol
+
+from app.collector.posts import ListPage, ListRow, PostDetail
+
+
+class Source(Protocol):
+    """One list of posts. Both methods raise `UpstreamError` instead of returning nothing."""
+
+    @property
+    def name(self) -> str:
+        """The key of the source's baseline and health record."""
+
+    async def fetch_list_page(self, page_number: int, since: date, today: date) -> ListPage:
+        """Fetch one page, counted from 1, of the posts dated from `since`."""
+
+    async def fetch_detail(self, row: ListRow) -> PostDetail: ...
