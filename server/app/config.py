@@ -1,6 +1,6 @@
 """Operator configuration, read from the environment and `.env`. See `.env.example`."""
 
-from typing import Annotated, Literal, Self
+from typing import Annotated, Any, Literal, Self
 from urllib.parse import unquote
 
 from pydantic import (
@@ -102,13 +102,13 @@ class Settings(BaseSettings):
         return self
 
 
-def load_settings() -> Settings:
+def load_settings(overrides: dict[str, Any] | None = None) -> Settings:
     """Read the settings, or exit with a message that names each invalid variable.
 
     The message omits the values, because they can be secrets.
     """
     try:
-        return Settings()
+        return Settings(**(overrides or {}))
     except SettingsError as error:
         raise ConfigurationError(str(error)) from None
     except ValidationError as error:

@@ -14,8 +14,7 @@ from app.news.feeds import list_feeds
 PUSH_PLATFORM_NAMES = ("fcm", "apns")
 # Allows for a long run, such as the first one after downtime.
 MAX_RUN_DURATION = timedelta(minutes=30)
-MAX_NEWS_AGE = timedelta(hours=1)
-MAX_PRICE_AGE = timedelta(days=2)
+MAX_PRICE_AND_NEWS_AGE = timedelta(hours=2)
 
 
 def get_max_age_by_source(settings: Settings) -> dict[str, timedelta]:
@@ -32,8 +31,8 @@ def get_max_age_by_source(settings: Settings) -> dict[str, timedelta]:
         name: timedelta(seconds=poll_seconds) + MAX_RUN_DURATION
         for name, poll_seconds in poll_seconds_by_source.items()
     }
-    max_ages["molit_prices"] = MAX_PRICE_AGE
-    return max_ages | {feed.name: MAX_NEWS_AGE for feed in list_feeds(settings)}
+    other_names = ["molit_prices", *(feed.name for feed in list_feeds(settings))]
+    return max_ages | dict.fromkeys(other_names, MAX_PRICE_AND_NEWS_AGE)
 
 
 def assess_source(
