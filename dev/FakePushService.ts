@@ -1,0 +1,3 @@
+import type {PushService} from '../src/adapters/PushService';
+
+export class FakePushService implements PushService {}

@@ -1,0 +1,3 @@
+import type {Scene} from '../support/scene.types';
+
+export const detailScenes: Scene[] = [];

@@ -1,0 +1,77 @@
+import {expect, type Page} from '@playwright/test';
+import {API_URL, PREVIEW_URL, UPSTREAM_URL} from './urls';
+
+/** Opens the app as a user who has finished onboarding. `page.reload()` restarts it. */
+export async function openOnboardedApp(page: Page, prefs = {}) {
+  const storedPrefs = JSON.stringify({
+    version: 1,
+    state: {hasCompletedOnboarding: true, ...prefs},
+  });
+  await page.addInitScript(value => {
+    localStorage['jipkkachi.prefs'] ??= value;
+  }, storedPrefs);
+  await page.goto('/');
+}
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', {name, exact: true}).click();
+}
+
+export function getCards(page: Page) {
+  return page.getByTestId('announcement-card').filter({visible: true});
+}
+
+/** Cuts the network. The preview's own files stay available, as an installed app's do. */
+export async function setAirplaneMode(page: Page, isEnabled: boolean) {
+  if (isEnabled) {
+    await page
+      .context()
+      .route(`${PREVIEW_URL}/**`, async route =>
+        route.fulfill({response: await route.fetch()}),
+      );
+  } else {
+    await page.context().unroute(`${PREVIEW_URL}/**`);
+  }
+  await page.context().setOffline(isEnabled);
+}
+
+function matchApiPath(pathname: string) {
+  return (url: URL) =>
+    url.origin === API_URL && url.pathname.startsWith(pathname);
+}
+
+export async function failApiRequests(page: Page, pathname: string) {
+  await page.route(matchApiPath(pathname), route => route.abort());
+}
+
+/** Leaves the requests unanswered, which keeps a screen in its loading state. */
+export async function stallApiRequests(page: Page, pathname: string) {
+  await page.route(matchApiPath(pathname), () => {});
+}
+
+export async function replaceApiResponse(
+  page: Page,
+  pathname: string,
+  json: unknown,
+) {
+  await page.route(matchApiPath(pathname), route => route.fulfill({json}));
+}
+
+/** Posts on the fake GH site and waits for the collector. Returns `{announcementId, title}`. */
+export async function publishAnnouncement(page: Page, post = {}) {
+  const data = {supplyType: 'happy', regionCode: '41110', ...post};
+  const response = await page.request.post(
+    `${UPSTREAM_URL}/dev/announcements`,
+    {data},
+  );
+  await expect(response).toBeOK();
+  const published = await response.json();
+  await expect(async () => {
+    await expect(
+      await page.request.get(
+        `${API_URL}/announcements/${published.announcementId}`,
+      ),
+    ).toBeOK();
+  }).toPass();
+  return published;
+}

@@ -1,0 +1,13 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['src', 'dev', 'scripts', 'test'],
+  resolver: './test/jestResolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./test/libraryMocks.js', './test/setup.ts'],
+  // These packages are published as untranspiled ES modules.
+  transformIgnorePatterns: [
+    'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@dr.pogodin|nativewind|react-freeze|lodash-es)/)',
+  ],
+  // A test's first render also transpiles React Native, which is slow with a cold cache.
+  testTimeout: 120_000,
+};

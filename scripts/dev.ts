@@ -1,0 +1,21 @@
+// Starts the server's dev entry point, Metro and the browser preview. Arguments go to the server.
+import concurrently from 'concurrently';
+import {findPythonExecutable, SERVER_DIRECTORY} from './paths';
+
+const serverArguments = process.argv.slice(2).join(' ');
+
+const {result} = concurrently(
+  [
+    {
+      name: 'server',
+      command: `"${findPythonExecutable()}" -m dev ${serverArguments}`,
+      cwd: SERVER_DIRECTORY,
+    },
+    {name: 'metro', command: 'react-native start --no-interactive'},
+    {name: 'preview', command: 'vite dev/preview'},
+  ],
+  {killOthersOn: ['failure', 'success'], raw: true},
+);
+
+// The process that failed has already printed the cause.
+result.catch(() => process.exit(1));

@@ -1,0 +1,46 @@
+import {useEffect, useLayoutEffect, useState} from 'react';
+import {ErrorBoundary, useErrorBoundary} from 'react-error-boundary';
+import {StatusBar, useColorScheme, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import type {Adapters} from './adapters/adapters.types';
+import {AdaptersContext} from './adapters/AdaptersContext';
+import {useLanguage} from './hooks/useLanguage';
+import {applyLanguage} from './i18n';
+import {AppNavigation} from './navigation/AppNavigation';
+import {CrashScreen} from './screens/CrashScreen';
+import {hydrateStores} from './stores/hydrateStores';
+
+function HydratedApp() {
+  const {showBoundary} = useErrorBoundary();
+  const [isHydrated, setIsHydrated] = useState(false);
+  const language = useLanguage();
+
+  useLayoutEffect(() => applyLanguage(language), [language]);
+
+  useEffect(() => {
+    hydrateStores().then(() => setIsHydrated(true), showBoundary);
+  }, [showBoundary]);
+
+  return isHydrated ? (
+    <AppNavigation />
+  ) : (
+    <View className="flex-1 bg-background" />
+  );
+}
+
+export function App({adapters}: {adapters: Adapters}) {
+  const isDark = useColorScheme() === 'dark';
+  return (
+    <AdaptersContext value={adapters}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            <HydratedApp />
+          </ErrorBoundary>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </AdaptersContext>
+  );
+}

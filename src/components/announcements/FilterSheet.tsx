@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from '../ui/Button';
+import {Sheet, type SheetProps} from '../ui/Sheet';
+
+interface FilterSheetProps extends Omit<SheetProps, 'footer'> {
+  resultCount: number;
+  onReset: () => void;
+}
+
+/** A sheet whose filters apply immediately, with the live result count on its button. */
+export function FilterSheet({
+  resultCount,
+  onReset,
+  ...sheetProps
+}: FilterSheetProps) {
+  const {t} = useTranslation();
+  return (
+    <Sheet
+      {...sheetProps}
+      footer={
+        <>
+          <Button
+            variant="outline"
+            label={t('announcements.filters.reset')}
+            onPress={onReset}
+          />
+          <Button
+            className="flex-1"
+            label={t('announcements.filters.showResults', {count: resultCount})}
+            onPress={sheetProps.onClose}
+          />
+        </>
+      }
+    />
+  );
+}

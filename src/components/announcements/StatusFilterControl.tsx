@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import {useAnnouncementStore} from '../../stores/announcement.store';
+import {updateFilters, useFilterStore} from '../../stores/filter.store';
+import type {Announcement, StatusFilter} from '../../types/announcement.types';
+import {SegmentedControl} from '../ui/SegmentedControl';
+
+const STATUS_FILTERS: StatusFilter[] = ['all', 'open', 'upcoming', 'closed'];
+
+interface StatusFilterControlProps {
+  matchesByStatus: Record<StatusFilter, Announcement[]>;
+}
+
+export function StatusFilterControl({
+  matchesByStatus,
+}: StatusFilterControlProps) {
+  const {t} = useTranslation();
+  const selectedStatus = useFilterStore(state => state.status);
+  const hasSynced = useAnnouncementStore(state => state.lastSyncedAt !== null);
+
+  const options = STATUS_FILTERS.map(value => {
+    const name = t(`announcements.filters.statuses.${value}`);
+    return {
+      value,
+      label: hasSynced ? `${name} ${matchesByStatus[value].length}` : name,
+    };
+  });
+
+  return (
+    <SegmentedControl
+      accessibilityLabel={t('announcements.filters.status')}
+      options={options}
+      selectedValue={selectedStatus}
+      onChange={status => updateFilters({status})}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import {Text, type TextProps} from 'react-native';
+
+const VARIANT_CLASSES = {
+  title: 'font-strong text-2xl',
+  section: 'font-strong text-xl',
+  cardTitle: 'font-strong text-lg',
+  body: 'font-regular text-base',
+  bodyStrong: 'font-strong text-base',
+  label: 'font-strong text-md',
+  caption: 'font-regular text-sm',
+  captionStrong: 'font-strong text-sm',
+  badge: 'font-strong text-xs',
+};
+
+const TONE_CLASSES = {
+  heading: 'text-heading',
+  body: 'text-body',
+  muted: 'text-muted',
+  success: 'text-success',
+  warning: 'text-warning',
+  danger: 'text-danger',
+  info: 'text-info',
+  'on-primary': 'text-on-primary',
+  'on-accent': 'text-on-accent',
+  'on-featured': 'text-on-featured',
+  'on-featured-muted': 'text-on-featured-muted',
+  'accent-on-featured': 'text-accent-on-featured',
+};
+
+export type TextTone = keyof typeof TONE_CLASSES;
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof VARIANT_CLASSES;
+  tone?: TextTone;
+}
+
+export function AppText({
+  variant = 'body',
+  tone = 'body',
+  className = '',
+  ...textProps
+}: AppTextProps) {
+  return (
+    <Text
+      lineBreakStrategyIOS="hangul-word"
+      className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+      {...textProps}
+    />
+  );
+}

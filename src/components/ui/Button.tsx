@@ -1,0 +1,54 @@
+import {ActivityIndicator, Pressable} from 'react-native';
+import {useColors} from '../../hooks/useColors';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+
+const VARIANTS = {
+  primary: {classes: 'bg-primary', tone: 'on-primary'},
+  outline: {classes: 'border border-border bg-surface', tone: 'heading'},
+  accent: {classes: 'bg-accent', tone: 'on-accent'},
+  danger: {classes: 'bg-danger-fill', tone: 'danger'},
+} as const;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  leadingIcon?: IconName;
+  trailingIcon?: IconName;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+  className?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  leadingIcon,
+  trailingIcon,
+  isDisabled = false,
+  isBusy = false,
+  className = '',
+}: ButtonProps) {
+  const colors = useColors();
+  const {classes, tone} = VARIANTS[variant];
+  const opacityClass = isDisabled ? 'opacity-40' : '';
+  return (
+    <Pressable
+      role="button"
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={() => onPress()}
+      className={`min-h-[54px] flex-row items-center justify-center gap-2 rounded-full px-5 py-2 active:opacity-70 ${classes} ${opacityClass} ${className}`}>
+      {isBusy && <ActivityIndicator aria-hidden color={colors[tone]} />}
+      {leadingIcon && !isBusy && (
+        <Icon name={leadingIcon} size={20} color={tone} />
+      )}
+      <AppText variant="bodyStrong" tone={tone} className="shrink text-center">
+        {label}
+      </AppText>
+      {trailingIcon && <Icon name={trailingIcon} size={20} color={tone} />}
+    </Pressable>
+  );
+}

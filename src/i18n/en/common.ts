@@ -1,0 +1,50 @@
+import type {common as korean} from '../ko/common';
+import type {Translation} from '../translation.types';
+
+export const common: Translation<typeof korean> = {
+  appName: 'Jipkkachi',
+  all: 'All',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  retry: 'Retry',
+  loading: 'Loading',
+  clearSearch: 'Clear search',
+  offline: 'Offline – last updated {{time}}',
+  checkConnection: 'Check your connection and try again.',
+  linkFailed: 'The link could not be opened',
+  saveFailed: 'Could not save. Check the storage on your device.',
+  area: '{{squareMeters}}m² ({{pyeong}}\u00a0pyeong)',
+  crash: {
+    title: 'Something went wrong',
+    description: 'Your bookmarks and alert settings are safe.',
+    restart: 'Restart',
+  },
+  tabs: {
+    Announcements: 'Announcements',
+    Prices: 'Prices',
+    Guide: 'Guide',
+    News: 'News',
+    Settings: 'Settings',
+  },
+  supplyTypes: {
+    happy: 'Happy housing',
+    national: 'National rental',
+    integrated: 'Integrated rental',
+    permanent: 'Permanent rental',
+    purchased: 'Purchased rental',
+    jeonse: 'Jeonse rental',
+    long_term_jeonse: 'Long-term jeonse',
+    presale: 'Presale',
+    commercial: 'Commercial rental',
+    other: 'Other',
+  },
+  dateFormats: {
+    month: 'MMM',
+    yearMonth: 'MMM\u00a0YYYY',
+    monthDay: 'MMM\u00a0D',
+    monthDayWeekday: 'ddd,\u00a0MMM\u00a0D',
+    fullDate: 'MMM\u00a0D,\u00a0YYYY',
+    fullDateWeekday: 'ddd,\u00a0MMM\u00a0D,\u00a0YYYY',
+  },
+};

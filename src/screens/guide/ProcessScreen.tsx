@@ -1,0 +1,3 @@
+export function ProcessScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NearbyPricesScreen() {
+  return null;
+}

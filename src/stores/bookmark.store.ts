@@ -1,0 +1,7 @@
+import {createPersistedStore} from './createPersistedStore';
+
+export const useBookmarkStore = createPersistedStore({
+  name: 'bookmark',
+  version: 1,
+  initialState: {},
+});

@@ -1,0 +1,7 @@
+import {createPersistedStore} from './createPersistedStore';
+
+export const useChecklistStore = createPersistedStore({
+  name: 'checklist',
+  version: 1,
+  initialState: {},
+});

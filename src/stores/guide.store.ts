@@ -1,0 +1,7 @@
+import {createPersistedStore} from './createPersistedStore';
+
+export const useGuideStore = createPersistedStore({
+  name: 'guide',
+  version: 1,
+  initialState: {},
+});

@@ -1,0 +1,7 @@
+import {createPersistedStore} from './createPersistedStore';
+
+export const usePdfStore = createPersistedStore({
+  name: 'pdf',
+  version: 1,
+  initialState: {},
+});

@@ -1,0 +1,5 @@
+import type {components} from '../api/schema';
+
+export type ApiSchemas = components['schemas'];
+
+export type Language = ApiSchemas['Language'];

@@ -1,0 +1,1 @@
+export type ComplexRouteParams = {complexId: string};

@@ -1,0 +1,9 @@
+import {FakePushService} from '../dev/FakePushService';
+
+export function createTestAdapters(getCurrentTime) {
+  return {
+    getCurrentTime,
+    deviceLocale: 'en-US',
+    pushService: new FakePushService(),
+  };
+}
