@@ -2,6 +2,7 @@
 
 import json
 
+from app.guide.service import load_guide
 from app.main import create_app
 from app.regions.table import REGIONS, District, Region
 
@@ -19,7 +20,7 @@ def print_exports() -> None:
     exports = {
         "openapi": create_app().openapi(),
         "regions": [serialize_region(region) for region in REGIONS],
-        "guide": {},
+        "guide": load_guide().model_dump(mode="json"),
     }
     print(json.dumps(exports))
 

@@ -3,7 +3,7 @@
 import re
 
 from app.news.schemas import NewsTag
-from app.regions.table import REGIONS
+from app.regions.matching import find_cities
 
 HOUSING_PATTERN = re.compile(
     r"주택|주거|부동산|아파트|오피스텔|집값|내\s?집|청약|분양|전세|월세|임대|임차인|세입자|입주자"
@@ -18,14 +18,13 @@ UNRELATED_PATTERN = re.compile(
     r"\s?(?:무상\s?|무료\s?)?(?:임대|분양)"
 )
 SUBSCRIPTION_PATTERN = re.compile(r"청약|입주자|특별공급|우선공급|당첨|모집\s?공고|입주\s?자격")
-
-# 광주 is omitted: in national news it is the metropolitan city, not the one in Gyeonggi.
-CITY_NAMES = [region.korean_name[:-1] for region in REGIONS if region.korean_name != "광주시"]
-GYEONGGI_PATTERN = re.compile(
+PROVINCE_PATTERN = re.compile(
     # After an industry's name, 경기 means the business cycle.
     r"(?<!부동산 )(?<!건설 )(?<!주택 )\b경기(?:도|주택도시|행복주택|\s?(?:남부|북부|지역|광주))"
-    rf"|\b(?:GH|{'|'.join(CITY_NAMES)})[시군]?(?:에서|에|서|의)?\b"
+    r"|(?<![A-Za-z])GH(?![A-Za-z])"
 )
+# In national news, 광주 alone is the metropolitan city, not the city in Gyeonggi.
+GWANGJU_REGION_CODE = "41610"
 
 
 def is_housing_title(title: str) -> bool:
@@ -35,6 +34,11 @@ def is_housing_title(title: str) -> bool:
 def classify_title(title: str, default_tag: NewsTag) -> NewsTag:
     if SUBSCRIPTION_PATTERN.search(title):
         return NewsTag.SUBSCRIPTION
-    if GYEONGGI_PATTERN.search(title):
+    if has_gyeonggi_name(title):
         return NewsTag.GYEONGGI
     return default_tag
+
+
+def has_gyeonggi_name(title: str) -> bool:
+    region_codes = {city.region_code for city in find_cities(title)} - {GWANGJU_REGION_CODE}
+    return bool(region_codes or PROVINCE_PATTERN.search(title))

@@ -1,3 +1,5 @@
+"""Housing news from the configured press feeds."""
+
 from fastapi import APIRouter
 
 from app.dependencies import SessionDep
