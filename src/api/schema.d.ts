@@ -468,6 +468,8 @@ export interface components {
              * Format: date
              */
             reviewedOn: string;
+            /** @description Explains which children `HouseholdLimits.childCount` includes. */
+            childCountHint: components["schemas"]["LocalizedText"];
             /** Glossary */
             glossary: components["schemas"]["GlossaryEntry"][];
             /** Processsteps */

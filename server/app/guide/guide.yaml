@@ -13,6 +13,10 @@
 version: 2027010901
 reviewedOn: 2027-01-09
 
+childCountHint:
+  ko: 2023년 3월 28일 이후 태어난 자녀(태아 포함)가 있을 때만, 미성년 자녀를 모두 세어 고르세요.
+  en: Only if a child is unborn or was born on or after March 28, 2023, count all your minor children.
+
 limitRules:
   # Percentage points, by household size.
   sizeUpliftPoints: { 1: 20, 2: 10 }

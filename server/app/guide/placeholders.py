@@ -60,9 +60,10 @@ def fill_text(text: str, language: str, figures: Figures) -> str:
 
 
 def format_amount(amount_krw: int) -> LocalizedText:
+    """The app's exact format, which is in 만원 units in both languages."""
     manwon, remainder = divmod(amount_krw, KRW_PER_MANWON)
-    korean_text = f"{amount_krw:,}원" if remainder else f"{manwon:,}만원"
-    return LocalizedText(ko=korean_text, en=f"₩{amount_krw:,}")
+    text = f"{manwon:,}만\N{NO-BREAK SPACE}{remainder:,}원" if remainder else f"{manwon:,}만원"
+    return LocalizedText(ko=text, en=text)
 
 
 def format_percent(percent: int) -> LocalizedText:

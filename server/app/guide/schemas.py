@@ -121,6 +121,8 @@ class GuideContent(GuideModel):
 
     version: PositiveInt
     reviewed_on: date
+    child_count_hint: LocalizedText
+    """Explains which children `HouseholdLimits.childCount` includes."""
     glossary: list[GlossaryEntry] = Field(min_length=1)
     process_steps: list[ProcessStep] = Field(min_length=1)
     help_lines: list[HelpLine] = Field(min_length=1)

@@ -96,8 +96,8 @@ def extract_paragraphs(body_html: str) -> list[str]:
     for element in document.find_all(NON_TEXT_TAGS):
         element.extract()
     for element in document.find_all(BLOCK_TAGS):
-        element.insert_before("\n")
-        element.insert_after("\n")
+        element.insert(0, "\n")
+        element.append("\n")
     lines = map(clean_text, document.get_text().splitlines())
     return [line for line in lines if line]
 
