@@ -6,7 +6,7 @@ from sqlalchemy import Column
 from sqlmodel import Field, SQLModel
 
 from app.database import PydanticJson, create_enum_type
-from app.prices.schemas import DealType, TransactionList
+from app.prices.schemas import DealType, MonthlyPrices
 
 
 class PriceMonth(SQLModel, table=True):
@@ -18,12 +18,10 @@ class PriceMonth(SQLModel, table=True):
     deal_type: DealType = Field(sa_column=Column(create_enum_type(DealType), primary_key=True))
     month: str = Field(primary_key=True)
 
-    # Both are null until a fetch succeeds.
-    transactions: TransactionList | None = Field(
-        default=None, sa_column=Column(PydanticJson(TransactionList))
+    # Null until a fetch succeeds.
+    prices: MonthlyPrices | None = Field(
+        default=None, sa_column=Column(PydanticJson(MonthlyPrices))
     )
-    fetched_at: datetime | None = None
-
     next_fetch_at: datetime
     # Null if the latest fetch succeeded.
     last_error: str | None = None

@@ -98,7 +98,7 @@ def check_page_key(page: TransactionPage, expected_key: MonthKey) -> None:
     for item in page.transactions:
         key = MonthKey(item.district_code, item.deal_type, format_month(item.deal_date))
         if key != expected_key:
-            raise UpstreamError(f"the response has a row of another request: {', '.join(key)}")
+            raise UpstreamError(f"the response has a row of another request: {key}")
 
 
 def count_rows(pages: list[TransactionPage]) -> int:

@@ -22,6 +22,9 @@ class MonthKey(NamedTuple):
     deal_type: DealType
     month: str
 
+    def __str__(self) -> str:
+        return f"district={self.district_code} type={self.deal_type} month={self.month}"
+
 
 def format_month(day: date) -> str:
     return f"{day:%Y-%m}"

@@ -2,14 +2,14 @@
 
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, HTTPException, Query, status
+from fastapi import APIRouter, Depends, HTTPException, Query, Response, status
 from fastapi.exceptions import RequestValidationError
 from pydantic import AfterValidator, StringConstraints
 
 from app.dependencies import ContextDep, SessionDep
 from app.prices.months import MonthKey, list_cached_months
 from app.prices.schemas import ComplexHistory, DealType, MonthlyPrices
-from app.prices.service import find_complex_history, find_monthly_prices
+from app.prices.service import find_complex_history, find_monthly_prices_json
 from app.regions.table import DISTRICT_CODES
 from app.schemas import ErrorResponse
 from app.text import clean_text
@@ -54,14 +54,14 @@ MonthDep = Annotated[str, Depends(validate_month)]
 Name = Annotated[str, StringConstraints(min_length=1, max_length=200), AfterValidator(clean_text)]
 
 
-@router.get("/prices")
+@router.get("/prices", response_model=MonthlyPrices)
 async def get_monthly_prices(
     session: SessionDep, district_code: DistrictQuery, month: MonthDep, deal_type: DealTypeQuery
-) -> MonthlyPrices:
-    prices = await find_monthly_prices(session, MonthKey(district_code, deal_type, month))
-    if prices is None:
+) -> Response:
+    body = await find_monthly_prices_json(session, MonthKey(district_code, deal_type, month))
+    if body is None:
         raise HTTPException(status.HTTP_404_NOT_FOUND, NOT_FETCHED_DETAIL)
-    return prices
+    return Response(body, media_type="application/json")
 
 
 @router.get("/prices/history")

@@ -31,17 +31,16 @@ class Transaction(ApiModel):
     """The sale had no agent, so its price can differ from the market price."""
 
 
-class TransactionList(ApiModel):
+class MonthlyPrices(ApiModel):
     items: list[Transaction]
     """Newest first."""
-
-
-class MonthlyPrices(TransactionList):
     fetched_at: datetime
     is_provisional: bool
     """At `fetchedAt`, contracts of this month could still be reported."""
 
 
-class ComplexHistory(TransactionList):
+class ComplexHistory(ApiModel):
+    items: list[Transaction]
+    """Newest first."""
     unavailable_months: list[str]
     """The months (`YYYY-MM`) that `items` omits because they have not been fetched."""

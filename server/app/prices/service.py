@@ -2,30 +2,27 @@
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, cast, func
+from sqlalchemy import ColumnElement, Text, cast, func
 from sqlalchemy.dialects.postgresql import JSONB, JSONPATH
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.prices.models import PriceMonth
-from app.prices.months import MonthKey, is_month_provisional, list_cached_months
-from app.prices.schemas import ComplexHistory, DealType, MonthlyPrices, Transaction
+from app.prices.months import MonthKey, list_cached_months
+from app.prices.schemas import ComplexHistory, DealType, Transaction
 
 COMPLEX_FILTER_PATH = (
     "$.items[*] ? (@.complexName == $complexName && @.neighborhood == $neighborhood)"
 )
 
 
-async def find_monthly_prices(session: AsyncSession, key: MonthKey) -> MonthlyPrices | None:
-    """Return the cached month whatever its age, or None if it has never been fetched."""
-    price_month = await session.get(PriceMonth, key._asdict())
-    if price_month is None or price_month.transactions is None or price_month.fetched_at is None:
-        return None
-    return MonthlyPrices(
-        items=price_month.transactions.items,
-        fetched_at=price_month.fetched_at,
-        is_provisional=is_month_provisional(key.month, price_month.fetched_at),
-    )
+async def find_monthly_prices_json(session: AsyncSession, key: MonthKey) -> str | None:
+    """Return the cached `MonthlyPrices` whatever its age, or None if it was never fetched.
+
+    The JSON stays text: parsing and serializing a large month would take most of the request.
+    """
+    statement = select(cast(PriceMonth.prices, Text)).filter_by(**key._asdict())
+    return (await session.exec(statement)).one_or_none()
 
 
 async def find_complex_history(
@@ -42,7 +39,7 @@ async def find_complex_history(
         PriceMonth.district_code == district_code,
         PriceMonth.deal_type == deal_type,
         col(PriceMonth.month).in_(months),
-        col(PriceMonth.transactions).is_not(None),
+        col(PriceMonth.prices).is_not(None),
     )
     items_by_month = dict((await session.exec(statement)).all())
     if not items_by_month:
@@ -57,7 +54,7 @@ async def find_complex_history(
 def filter_by_complex(neighborhood: str, complex_name: str) -> ColumnElement[list[object]]:
     """Filter in PostgreSQL, because a district's 12 months can hold tens of thousands of items."""
     return func.jsonb_path_query_array(
-        PriceMonth.transactions,
+        PriceMonth.prices,
         cast(COMPLEX_FILTER_PATH, JSONPATH),
         cast({"neighborhood": neighborhood, "complexName": complex_name}, JSONB),
         type_=JSONB,

@@ -3,13 +3,17 @@
 from datetime import datetime, timedelta
 
 from sqlalchemy import delete
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 
 from app.context import ServerContext
 from app.prices.models import PriceMonth
-from app.prices.months import MonthKey, get_refresh_interval, list_cached_months
-from app.prices.schemas import DealType, Transaction, TransactionList
+from app.prices.months import (
+    MonthKey,
+    get_refresh_interval,
+    is_month_provisional,
+    list_cached_months,
+)
+from app.prices.schemas import DealType, MonthlyPrices, Transaction
 from app.regions.table import DISTRICT_CODES
 
 # Spans many runs of the job, so that a month that always fails does not block the others.
@@ -39,7 +43,7 @@ def list_cached_keys(now: datetime) -> list[MonthKey]:
 async def has_transactions(context: ServerContext, key: MonthKey) -> bool:
     async with context.create_session() as session:
         price_month = await session.get(PriceMonth, key._asdict())
-    return bool(price_month and price_month.transactions and price_month.transactions.items)
+    return bool(price_month and price_month.prices and price_month.prices.items)
 
 
 async def list_month_errors(context: ServerContext) -> list[str]:
@@ -53,24 +57,19 @@ async def save_month(
     context: ServerContext, key: MonthKey, transactions: list[Transaction]
 ) -> None:
     now = context.clock()
-    await upsert_month(
-        context,
-        key,
-        transactions=TransactionList(items=sort_transactions(transactions)),
+    prices = MonthlyPrices(
+        items=sort_transactions(transactions),
         fetched_at=now,
-        next_fetch_at=now + get_refresh_interval(key.month, now),
-        last_error=None,
+        is_provisional=is_month_provisional(key.month, now),
     )
+    next_fetch_at = now + get_refresh_interval(key.month, now)
+    await upsert_month(context, key, prices=prices, next_fetch_at=next_fetch_at, last_error=None)
 
 
 async def save_month_error(context: ServerContext, key: MonthKey, message: str) -> None:
     """Schedule a retry. The month's stored transactions remain."""
-    await upsert_month(
-        context,
-        key,
-        next_fetch_at=context.clock() + RETRY_DELAY,
-        last_error=f"{', '.join(key)}: {message}",
-    )
+    next_fetch_at = context.clock() + RETRY_DELAY
+    await upsert_month(context, key, next_fetch_at=next_fetch_at, last_error=f"{key}: {message}")
 
 
 async def delete_expired_months(context: ServerContext) -> None:
@@ -89,10 +88,7 @@ def sort_transactions(transactions: list[Transaction]) -> list[Transaction]:
 
 
 async def upsert_month(context: ServerContext, key: MonthKey, **column_values: object) -> None:
-    statement = insert(PriceMonth).values(**key._asdict(), **column_values)
-    statement = statement.on_conflict_do_update(
-        index_elements=MonthKey._fields,
-        set_={name: statement.excluded[name] for name in column_values},
-    )
-    async with context.engine.begin() as connection:
-        await connection.execute(statement)
+    """The job's advisory lock excludes a concurrent insert of the same key."""
+    async with context.create_session() as session, session.begin():
+        price_month = await session.get(PriceMonth, key._asdict()) or PriceMonth(**key._asdict())
+        session.add(price_month.sqlmodel_update(column_values))

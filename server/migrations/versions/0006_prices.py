@@ -14,8 +14,7 @@ def upgrade() -> None:
         sa.Column("district_code", sa.String, primary_key=True),
         sa.Column("deal_type", sa.String(32), primary_key=True),
         sa.Column("month", sa.String, primary_key=True),
-        sa.Column("transactions", JSONB),
-        sa.Column("fetched_at", sa.DateTime(timezone=True)),
+        sa.Column("prices", JSONB),
         sa.Column("next_fetch_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_error", sa.String),
     )
