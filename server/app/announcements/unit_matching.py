@@ -110,8 +110,15 @@ def find_matching_units(
     matches = filter_by_applicant_group(
         unit, [candidate for candidate in candidates if is_same_home(unit, candidate)]
     )
-    is_accessible = is_accessible_unit(unit)
-    return [match for match in matches if is_accessible_unit(match) == is_accessible] or matches
+    # Accessible homes can share their type with ordinary ones, and still have a row of their own.
+    preferred = [
+        match for match in matches if is_accessible_unit(match) == is_accessible_unit(unit)
+    ]
+    return [
+        match
+        for match in matches
+        if match in preferred or not any(is_same_home(match, other) for other in preferred)
+    ]
 
 
 def filter_by_applicant_group(unit: SupplyUnit, candidates: list[SupplyUnit]) -> list[SupplyUnit]:

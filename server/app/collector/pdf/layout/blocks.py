@@ -6,11 +6,12 @@ from itertools import groupby
 
 from app.collector.pdf.layout.lines import TextLine, build_lines
 from app.collector.pdf.layout.pages import Character, Page, read_pages
-from app.collector.pdf.layout.paragraphs import Paragraph, build_paragraphs
+from app.collector.pdf.layout.paragraphs import Paragraph, build_paragraphs, create_paragraph
 from app.collector.pdf.layout.tables import Cell, Table, find_tables
 
 # A baseline can lie on the bottom rule of its cell, so a point this far above it is tested.
 BASELINE_OFFSET = 2
+MAX_SECTION_NUMBER_LENGTH = 3
 PAGE_NUMBER_PATTERN = re.compile(r"- ?\d+ ?-|\d+ ?/ ?\d+")
 
 Block = Paragraph | Table
@@ -43,12 +44,20 @@ def find_cell(tables: list[Table], character: Character) -> Cell | None:
     return None
 
 
+def unwrap_heading(table: Table) -> Block:
+    """Headings are often drawn as a one-row table, with the section number in its own cell."""
+    texts = [cell.spaced_text for cell in table.cells]
+    if len(table.rows) > 1 or len("".join(texts[:-1])) > MAX_SECTION_NUMBER_LENGTH:
+        return table
+    return create_paragraph(" ".join(texts), table.page_number)
+
+
 def arrange_blocks(lines: list[TextLine], tables: list[Table]) -> list[Block]:
     left_margin = min((line.left for line in lines), default=0)
     right_margin = max((line.right for line in lines), default=0)
     table_tops = sorted(table.box.top for table in tables)
     positioned_blocks: list[tuple[float, float, Block]] = [
-        (table.box.top, table.box.left, table) for table in tables
+        (table.box.top, table.box.left, unwrap_heading(table)) for table in tables
     ]
     for _, group in groupby(lines, key=lambda line: bisect_right(table_tops, line.baseline)):
         consecutive_lines = list(group)

@@ -14,7 +14,9 @@ BASELINE_TOLERANCE = 2.5
 OVERPRINT_TOLERANCE = 1
 WORD_GAP_TO_HEIGHT_RATIO = 0.25
 PUNCTUATION_VARIANTS = str.maketrans(
-    dict.fromkeys("ㆍ․‧・･⋅ᆞ", "·") | dict.fromkeys("∼～〜", "~") | {"（": "(", "）": ")", "：": ":"}
+    dict.fromkeys("ㆍ․‧・･⋅ᆞ∙", "·")
+    | dict.fromkeys("∼～〜", "~")
+    | {"（": "(", "）": ")", "：": ":"}
 )
 # Symbol fonts put their bullets in the private use areas, which `clean_text` removes.
 LEADING_SYMBOL_PATTERN = re.compile(r"^\s*[\ue000-\uf8ff\U000f0000-\U000fffff]+")

@@ -8,13 +8,15 @@ from functools import cached_property
 from app.collector.pdf.layout.lines import TextLine, join_wrapped_lines
 from app.text import remove_whitespace
 
+CIRCLED_NUMBER = "[①-⑳❶-❿➀-➉]"
 MARKER_PATTERN = re.compile(
-    r"[■□▣◼◾∎▌◈◆◇●○◯❍◎◦ㅇ▶▷►▸➢➤☞⇒✔✓▪▫•∙·※]"
-    r"|\*+|[-‑–](?!\d+\))"
-    r"|[①-⑳❶-❿➀-➉](?:-[㉮-㉻])?|[㉮-㉻㉠-㉭ⓐ-ⓩ]"
-    r"|\d{1,2}-\d{1,2}(?:\.|(?= ))|\d{1,2}\.(?! ?\d{1,2}[.(])(?!\d)|\(?\d{1,2}\)"
+    r"[■□▣◼◾∎▌▮◈◆◇●○◯❍◎◦◽￭ㅇ▶▷►▸‣➢➤☞⇒✔✓▪▫•·※]"
+    r"|[*＊]+|[-‑–](?!\d+\))"
+    rf"|{CIRCLED_NUMBER}(?:-[㉮-㉻])?|[㉮-㉻㉠-㉭ⓐ-ⓩ]"
+    r"|\d{1,2}(?:-\d{1,2})+(?:\.|(?= ))|\d{1,2}\.(?! ?\d{1,2}[.(])(?!\d)|\(?\d{1,2}\)"
     r"|[가나다라마바사아자차카타파하][.)](?= \S)|[Ⅰ-Ⅻ]\.?"
 )
+NOTE_MARKERS = ("※", "*", "＊", "☞")
 # A line that ends before this fraction of the available width was not wrapped.
 MIN_WRAPPED_WIDTH_RATIO = 0.8
 MAX_LINE_SPACING_RATIO = 2.2
@@ -30,6 +32,10 @@ class Paragraph:
     @cached_property
     def compact_text(self) -> str:
         return remove_whitespace(self.text)
+
+    @property
+    def is_footnote(self) -> bool:
+        return self.marker.startswith(NOTE_MARKERS)
 
 
 def build_paragraphs(lines: Sequence[TextLine], left: float, right: float) -> list[Paragraph]:
@@ -49,7 +55,7 @@ def is_continuation(group: list[TextLine], line: TextLine, min_wrapped_right: fl
     if previous.text.endswith("니") and line.text.startswith("다."):
         return True
     if MARKER_PATTERN.match(line.text):
-        return False
+        return previous.right >= min_wrapped_right and continues_item_references(group, line)
     if line.baseline - previous.baseline > line.height * MAX_LINE_SPACING_RATIO:
         return False
     is_indented = line.left > group[0].left + line.height / 2
@@ -58,6 +64,17 @@ def is_continuation(group: list[TextLine], line: TextLine, min_wrapped_right: fl
     text = join_wrapped_lines(group)
     is_unfinished = text.count("(") > text.count(")") or text.endswith((",", " 및", " 또는"))
     return is_unfinished or previous.right >= min_wrapped_right
+
+
+def continues_item_references(group: list[TextLine], line: TextLine) -> bool:
+    """A sentence that cites items, as in `①과 ②~④를 갖춘 자`, can wrap just before a number."""
+    text = join_wrapped_lines(group)
+    return bool(
+        re.match(CIRCLED_NUMBER, line.text)
+        and re.match(rf"(?!{CIRCLED_NUMBER}).*{CIRCLED_NUMBER}", text)
+        and not text.startswith(NOTE_MARKERS)
+        and not text.endswith(("자", "분", "사람", "것", ".", ")"))
+    )
 
 
 def create_paragraph(text: str, page_number: int) -> Paragraph:

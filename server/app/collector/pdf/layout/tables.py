@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass, field
 from functools import cached_property
-from typing import Any
+from typing import Any, Literal
 
 from pdfplumber.table import (
     cells_to_tables,
@@ -12,11 +12,13 @@ from pdfplumber.table import (
 )
 
 from app.collector.pdf.layout.lines import TextLine, build_lines, join_wrapped_lines
-from app.collector.pdf.layout.pages import Box, Character, Page
+from app.collector.pdf.layout.pages import MAX_RULE_THICKNESS, Box, Character, Page
 from app.collector.pdf.layout.paragraphs import Paragraph, build_paragraphs
 from app.text import remove_whitespace
 
 RULE_TOLERANCE = 2
+# Covers the gap of a double rule, which often separates a header from the body.
+ROW_TOLERANCE = 4
 MIN_RULE_LENGTH = 5
 
 Edge = dict[str, Any]
@@ -70,11 +72,21 @@ def list_distinct_cells(cells: list[Cell]) -> list[Cell]:
     return [cell for cell in dict.fromkeys(cells) if cell.text]
 
 
+def has_same_columns(first: Table, second: Table) -> bool:
+    """Compare positions within the tables, which can be on different halves of a sheet."""
+    return len(first.column_lefts) == len(second.column_lefts) and all(
+        abs((first_x - first.box.left) - (second_x - second.box.left)) <= RULE_TOLERANCE
+        for first_x, second_x in zip(first.column_lefts, second.column_lefts, strict=True)
+    )
+
+
 def find_tables(page: Page) -> list[Table]:
     """Return the tables of `page`, with cells that hold no characters yet."""
+    # Dashes are joined without snapping, which would chain across a page through a dotted line.
+    segments = [edge for rule in page.rules for edge in create_edges(rule)]
     edges = [
         edge
-        for edge in merge_collinear_edges([create_edge(rule) for rule in page.rules])
+        for edge in merge_edges(segments, 0, 0, RULE_TOLERANCE, RULE_TOLERANCE)
         if max(edge["width"], edge["height"]) >= MIN_RULE_LENGTH
     ]
     return [
@@ -85,8 +97,9 @@ def find_tables(page: Page) -> list[Table]:
 
 
 def find_cell_boxes(connected_edges: list[Edge]) -> list[Box]:
-    framed_edges = merge_collinear_edges(connected_edges + create_frame(connected_edges))
-    intersections = edges_to_intersections(framed_edges, RULE_TOLERANCE, RULE_TOLERANCE)
+    tolerances = (RULE_TOLERANCE, ROW_TOLERANCE)
+    edges = merge_edges(connected_edges + create_frame(connected_edges), *tolerances, *tolerances)
+    intersections = edges_to_intersections(edges, *tolerances)
     boxes = [Box(*bounds) for bounds in intersections_to_cells(intersections)]
     # A box that encloses all the others is a frame around ordinary text, not a cell.
     frame = get_bounding_box(boxes) if boxes else None
@@ -98,21 +111,29 @@ def get_bounding_box(boxes: list[Box]) -> Box:
     return Box(min(lefts), min(tops), max(rights), max(bottoms))
 
 
-def create_edge(rule: Box) -> Edge:
-    """Return the center line of `rule` in pdfplumber's representation."""
+def create_edges(rule: Box) -> list[Edge]:
+    """Return the center line of `rule`. A dot can be part of a line in either direction."""
     left, top, right, bottom = rule
-    is_horizontal = right - left >= bottom - top
-    if is_horizontal:
-        top = bottom = (top + bottom) / 2
-    else:
-        left = right = (left + right) / 2
-    bounds = {"x0": left, "x1": right, "top": top, "bottom": bottom}
-    size = {"width": right - left, "height": bottom - top}
-    return {**bounds, **size, "orientation": "h" if is_horizontal else "v"}
+    x, y = round((left + right) / 2, 1), round((top + bottom) / 2, 1)
+    edges = []
+    if bottom - top <= MAX_RULE_THICKNESS:
+        edges.append(create_edge(Box(left, y, right, y), "h"))
+    if right - left <= MAX_RULE_THICKNESS:
+        edges.append(create_edge(Box(x, top, x, bottom), "v"))
+    return edges
 
 
-def merge_collinear_edges(edges: list[Edge]) -> list[Edge]:
-    return merge_edges(edges, RULE_TOLERANCE, RULE_TOLERANCE, RULE_TOLERANCE, RULE_TOLERANCE)
+def create_edge(line: Box, orientation: Literal["h", "v"]) -> Edge:
+    """Convert `line` to pdfplumber's representation."""
+    return {
+        "x0": line.left,
+        "x1": line.right,
+        "top": line.top,
+        "bottom": line.bottom,
+        "width": line.right - line.left,
+        "height": line.bottom - line.top,
+        "orientation": orientation,
+    }
 
 
 def group_connected_edges(edges: list[Edge]) -> list[list[Edge]]:
@@ -129,9 +150,11 @@ def group_connected_edges(edges: list[Edge]) -> list[list[Edge]]:
 
 
 def are_touching(first: Edge, second: Edge) -> bool:
+    is_double_rule = first["width"] > 0 and abs(first["width"] - second["width"]) <= RULE_TOLERANCE
+    y_tolerance = ROW_TOLERANCE if is_double_rule else RULE_TOLERANCE
     return bool(
-        first["top"] - RULE_TOLERANCE <= second["bottom"]
-        and second["top"] - RULE_TOLERANCE <= first["bottom"]
+        first["top"] - y_tolerance <= second["bottom"]
+        and second["top"] - y_tolerance <= first["bottom"]
         and first["x0"] - RULE_TOLERANCE <= second["x1"]
         and second["x0"] - RULE_TOLERANCE <= first["x1"]
     )
@@ -141,8 +164,8 @@ def create_frame(edges: list[Edge]) -> list[Edge]:
     """Many tables have no outer border, and would lose their first and last columns."""
     left, right = min(edge["x0"] for edge in edges), max(edge["x1"] for edge in edges)
     top, bottom = min(edge["top"] for edge in edges), max(edge["bottom"] for edge in edges)
-    return [create_edge(Box(x, top, x, bottom)) for x in (left, right)] + [
-        create_edge(Box(left, y, right, y)) for y in (top, bottom)
+    return [create_edge(Box(x, top, x, bottom), "v") for x in (left, right)] + [
+        create_edge(Box(left, y, right, y), "h") for y in (top, bottom)
     ]
 
 

@@ -7,12 +7,11 @@ from itertools import takewhile
 
 from app.collector.pdf.layout.blocks import Block
 from app.collector.pdf.layout.paragraphs import Paragraph
-from app.collector.pdf.layout.tables import Cell, Table, list_distinct_cells
+from app.collector.pdf.layout.tables import Cell, Table, has_same_columns, list_distinct_cells
 
-NUMERIC_CELL_PATTERN = re.compile(r"[0-9][0-9,.]*(?:[천만]?원|㎡|호|명|세대)?")
+NUMERIC_CELL_PATTERN = re.compile(r"[0-9][0-9,]*(?:\.[0-9]+)?(?:[천만]?원|㎡|호|명|세대)?")
 UNIT_NOTE_PATTERN = re.compile(r"[(\[]?\s*(?:금액)?\s*단\s*위\s*:?[^)\]]*[)\]]?$")
 MAX_HEADER_ROW_COUNT = 6
-COLUMN_POSITION_TOLERANCE = 3
 
 HeaderPath = tuple[str, ...]
 
@@ -77,13 +76,6 @@ def read_caption(preceding_blocks: Sequence[Block]) -> tuple[str, str]:
         if caption := UNIT_NOTE_PATTERN.sub("", block.text).strip():
             return caption, unit_note
     return "", unit_note
-
-
-def has_same_columns(first: Table, second: Table) -> bool:
-    return len(first.column_lefts) == len(second.column_lefts) and all(
-        abs((first_x - first.box.left) - (second_x - second.box.left)) <= COLUMN_POSITION_TOLERANCE
-        for first_x, second_x in zip(first.column_lefts, second.column_lefts, strict=True)
-    )
 
 
 def append_continuation(

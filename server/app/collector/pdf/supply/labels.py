@@ -10,8 +10,8 @@ CATEGORY_REPLACEMENTS = (
     (r"소득\s*(?:無|없음|무(?![가-힣])|[X×])", "소득 없음"),
     (r"소득\s*(?:有|있음|유(?![가-힣])|[O○])", "소득 있음"),
     (r"\s*外", " 외"),
-    (r",?\s*\([^()]*포함\)|[「」｢｣‘’“”]|\s*계층(?=$|[(,])", ""),
-    (r"(?<=\S)및 ", " 및 "),
+    (r",?\s*\([^()]*포함\)|기본형|[「」｢｣‘’“”]|\s*계층(?=$|[(,])", ""),
+    (r"(?<=\S)(및 |등\))", r" \1"),
     (r"\s*([·(])\s*", r"\1"),
     (r",\s*", ", "),
 )
@@ -45,7 +45,7 @@ def read_unit_type(row: list[Cell], columns: list[Column]) -> str | None:
 
 def read_category(row: list[Cell], columns: list[Column], column_group: str) -> str | None:
     texts = [cell.text for cell in get_label_cells(row, columns, Role.CATEGORY)]
-    labels = [normalize_category(text) for text in [*texts, column_group] if text]
+    labels = list(filter(None, map(normalize_category, [*texts, column_group])))
     if len(labels) > 1:
         return f"{labels[0]}({', '.join(labels[1:])})"
     return labels[0] if labels else None

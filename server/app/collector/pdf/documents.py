@@ -1,0 +1,191 @@
+"""Extracts the checklist of required documents from the tables that list them."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+
+from app.announcements.content import RequiredDocument
+from app.collector.pdf.document_names import read_document_names
+from app.collector.pdf.layout.blocks import Block
+from app.collector.pdf.layout.paragraphs import Paragraph
+from app.collector.pdf.layout.tables import Cell, Table, has_same_columns, list_distinct_cells
+from app.collector.pdf.sentences import remove_parentheses, simplify_sentence
+from app.text import remove_whitespace
+
+MAX_NOTE_LENGTH = 100
+MAX_TARGET_LENGTH = 40
+MAX_CAPTION_LENGTH = 60
+
+NAME_HEADER_PATTERN = re.compile(r"(?:제출|구비|해당|신청|필요|증빙|증빙제출)서류명?|서류명")
+NOTE_HEADER_PATTERN = re.compile(r"비고|내용|유의사항|발급방법")
+TARGET_HEADER_PATTERN = re.compile(r"대상|계층|자격|항목|배점|종사자")
+# Documents for signing the contract, and proof of identity at the counter.
+OTHER_PURPOSE_PATTERN = re.compile(r"직접신청|대리신청|대리인|계약시")
+CONDITIONAL_CAPTION_PATTERN = re.compile(
+    r"추가|해당|보완|기타|입증|배점|증명서|확인서류|대상자|계층|순위"
+)
+COMMON_CAPTION_PATTERN = re.compile(r"공통|기본|필수서류")
+CONDITIONAL_MARK_PATTERN = re.compile(r"해당자|해당시|해당하는자만|선택(?:사항|\W|$)|^추가")
+CONDITIONAL_NOTE_PATTERN = re.compile(
+    r"해당자만|경우(?:에만|에한)|한해|한하여제출|추가제출|희망하는자|^[^,]*경우(?:\(.*\))?$|경우.*제출$|현장방문"
+)
+MANDATORY_MARK_PATTERN = re.compile(r"^\W?필수|모든신청자")
+
+
+@dataclass(frozen=True)
+class DocumentColumns:
+    header_row_count: int
+    name_index: int
+    note_index: int | None
+    mandatory_index: int | None
+    """A column in which a mark means that every applicant submits the document."""
+    has_targets: bool
+
+
+def extract_required_documents(blocks: Sequence[Block]) -> list[RequiredDocument]:
+    """Return each document once, with those that every applicant submits first."""
+    documents_by_name: dict[str, RequiredDocument] = {}
+    for document in sorted(read_documents(blocks), key=lambda document: document.is_conditional):
+        key = re.sub(r"\W|표(?=[등초]본)", "", document.name)
+        first = documents_by_name.setdefault(key, document)
+        if (
+            first.is_conditional
+            and first.note
+            and document.note
+            and document.note not in first.note
+        ):
+            first.note = join_notes([first.note, document.note])
+    return list(documents_by_name.values())
+
+
+def read_documents(blocks: Sequence[Block]) -> Iterator[RequiredDocument]:
+    is_conditional_table = False
+    columns: DocumentColumns | None = None
+    for previous, block in zip([None, *blocks], blocks, strict=False):
+        if isinstance(block, Paragraph):
+            if is_caption(block):
+                is_conditional_table = is_conditional_caption(block.compact_text)
+            continue
+        rows = block.rows
+        if header_columns := read_header(block):
+            columns, rows = header_columns, rows[header_columns.header_row_count :]
+        elif not (isinstance(previous, Table) and has_same_columns(previous, block)):
+            columns = None
+        if columns:
+            for row in rows:
+                yield from read_row(row, columns, is_conditional_table)
+
+
+def is_caption(paragraph: Paragraph) -> bool:
+    title = remove_parentheses(paragraph.compact_text)
+    is_title = len(title) <= MAX_CAPTION_LENGTH and title.endswith(("서류", "증명서"))
+    return is_title and not paragraph.is_footnote
+
+
+def is_conditional_caption(text: str) -> bool:
+    return bool(CONDITIONAL_CAPTION_PATTERN.search(text) and not COMMON_CAPTION_PATTERN.match(text))
+
+
+def read_header(table: Table) -> DocumentColumns | None:
+    labels = [remove_parentheses(cell.compact_text) for cell in table.rows[0]]
+    name_cell = next(
+        (
+            c
+            for c, label in zip(table.rows[0], labels, strict=True)
+            if NAME_HEADER_PATTERN.fullmatch(label)
+        ),
+        None,
+    )
+    if name_cell is None or max(map(len, labels)) > MAX_TARGET_LENGTH:
+        return None
+    name_index = max(index for index, cell in enumerate(table.rows[0]) if cell is name_cell)
+    header_rows = [row for row in table.rows if row[name_index] is name_cell]
+    lowest_labels = [cell.compact_text for cell in header_rows[-1]]
+    note_indexes = [
+        index
+        for index, label in enumerate(labels)
+        if index > name_index and NOTE_HEADER_PATTERN.search(label)
+    ]
+    return DocumentColumns(
+        header_row_count=len(header_rows),
+        name_index=name_index,
+        note_index=note_indexes[0] if note_indexes else None,
+        mandatory_index=lowest_labels.index("필수") if "필수" in lowest_labels else None,
+        has_targets=any(map(TARGET_HEADER_PATTERN.search, labels[:name_index])),
+    )
+
+
+def read_row(
+    row: list[Cell], columns: DocumentColumns, is_conditional_table: bool
+) -> list[RequiredDocument]:
+    if OTHER_PURPOSE_PATTERN.search(row[0].compact_text):
+        return []
+    cells = list_distinct_cells(row[: columns.name_index + 1])
+    note_cells = [] if columns.note_index is None else [row[columns.note_index]]
+    # The name column can be split in two, or hold the applicants while the next holds the names.
+    name_cell = next(filter(read_document_names, [*reversed(cells[-2:]), *note_cells]), None)
+    if name_cell is None:
+        return []
+    remarks = [text for cell in note_cells if cell is not name_cell for text in read_remarks(cell)]
+    is_conditional = is_conditional_row(row, columns, is_conditional_table)
+    target = (
+        read_target([cell for cell in cells if cell is not name_cell]) if is_conditional else None
+    )
+    return [
+        RequiredDocument(
+            name=name,
+            note=join_notes([qualifier or target, *remarks])
+            if is_conditional
+            else join_notes(remarks[:1]),
+            is_conditional=is_conditional,
+            pdf_page_number=name_cell.page_number,
+        )
+        for name, qualifier in read_document_names(name_cell)
+    ]
+
+
+def is_conditional_row(
+    row: list[Cell], columns: DocumentColumns, is_conditional_table: bool
+) -> bool:
+    note_cell = None if columns.note_index is None else row[columns.note_index]
+    first_remark = note_cell.paragraphs[0].compact_text if note_cell and note_cell.text else ""
+    labels = [cell.compact_text for cell in row if cell is not note_cell]
+    if is_conditional_table or (columns.has_targets and not labels[0].startswith("공통")):
+        return True
+    if columns.mandatory_index is not None:
+        return not row[columns.mandatory_index].text
+    if any(map(CONDITIONAL_MARK_PATTERN.search, labels)):
+        return True
+    is_mandatory = any(map(MANDATORY_MARK_PATTERN.search, [*labels, first_remark]))
+    return not is_mandatory and bool(CONDITIONAL_NOTE_PATTERN.search(first_remark))
+
+
+def read_remarks(cell: Cell) -> list[str]:
+    texts = [
+        paragraph.text.strip("<>")
+        for paragraph in cell.paragraphs
+        if paragraph is cell.paragraphs[0] or paragraph.marker in ("•", "·")
+    ]
+    sentences = [simplify_sentence(text, MAX_NOTE_LENGTH) for text in texts]
+    return [text for text in sentences if text and not re.search("아래|다음|해당자만", text)]
+
+
+def read_target(label_cells: list[Cell]) -> str | None:
+    """Return the applicants to whom a row applies, from its most specific label."""
+    for cell in reversed(label_cells):
+        if not re.match(r"해당자|공통|추가|기타|\W*\d*$", remove_whitespace(cell.text)):
+            is_vertical = all(len(line.text) == 1 for line in cell.lines)
+            is_label = len(cell.text) <= MAX_TARGET_LENGTH / 2 and not is_vertical
+            text = cell.spaced_text if is_label else cell.paragraphs[0].text
+            return simplify_sentence(text, MAX_TARGET_LENGTH)
+    return None
+
+
+def join_notes(notes: Sequence[str | None]) -> str | None:
+    """Join as many notes as fit. A final `등` tells the applicant that the PDF lists more."""
+    joined = ""
+    for note in filter(None, notes):
+        if joined and (joined.endswith(" 등") or len(joined) + len(note) > MAX_NOTE_LENGTH):
+            return f"{joined.removesuffix(' 등').rstrip('.')} 등"
+        joined = f"{joined} / {note}" if joined else note
+    return joined or None

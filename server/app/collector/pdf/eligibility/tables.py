@@ -1,0 +1,79 @@
+"""Reads ranks, income limits and asset limits from the tables of the eligibility section."""
+
+import re
+from collections import defaultdict
+
+from app.collector.pdf.layout.tables import Cell, Table, list_distinct_cells
+from app.collector.pdf.sentences import remove_parentheses
+from app.collector.pdf.supply.numbers import parse_amount
+
+RANK_PATTERN = re.compile(r"제?(\d순위)")
+LIMIT_PATTERN = re.compile(r"(?:소득|자산|자동차).*\d\)?(?:%|퍼센트|백?만원).*이하")
+# Limits rise with the number of children. This matches the label of the limit without any.
+BASE_LIMIT_PATTERN = re.compile(r"없|^0[명인]|그외|이외")
+ASSET_NAMES = ("총자산", "자동차")
+MAX_RANK_LABEL_LENGTH = 16
+
+
+def read_rank_conditions(table: Table) -> list[str]:
+    """Return texts such as `1순위(수급자 가구): …` for the rows that have a rank."""
+    conditions = []
+    for *label_cells, text_cell in filter(None, map(list_distinct_cells, table.rows)):
+        ranks = [m[1] for cell in label_cells if (m := RANK_PATTERN.fullmatch(cell.compact_text))]
+        if not ranks:
+            continue
+        prefix, text_cells = ranks[0], [text_cell]
+        group_name = remove_parentheses(label_cells[-1].spaced_text)
+        if len(group_name) > MAX_RANK_LABEL_LENGTH:
+            text_cells.insert(0, label_cells[-1])
+        elif not RANK_PATTERN.fullmatch(label_cells[-1].compact_text):
+            prefix += f"({group_name})"
+        conditions += [f"{prefix}: {text}" for cell in text_cells for text in read_items(cell)]
+    return conditions
+
+
+def read_items(cell: Cell) -> list[str]:
+    """Return the top-level list items of `cell`, and the nested ones that state a limit."""
+    paragraphs = [paragraph for paragraph in cell.paragraphs if not paragraph.is_footnote]
+    return [
+        paragraph.text
+        for paragraph in paragraphs
+        if get_marker_style(paragraph.marker) == get_marker_style(paragraphs[0].marker)
+        or LIMIT_PATTERN.search(paragraph.compact_text)
+    ]
+
+
+def get_marker_style(marker: str) -> str:
+    return re.sub(r"\w", "1", marker)
+
+
+def read_limit_conditions(table: Table) -> list[str]:
+    """Return the limits that are written out in rows labelled 소득 or 자산."""
+    return [
+        paragraph.text
+        for *label_cells, text_cell in filter(None, map(list_distinct_cells, table.rows))
+        if any(re.search("소득|자산|기준", cell.compact_text) for cell in label_cells)
+        for paragraph in text_cell.paragraphs
+        if LIMIT_PATTERN.search(paragraph.compact_text)
+    ]
+
+
+def read_base_asset_limits(table: Table) -> list[str]:
+    """Summarize a table of asset limits by number of children, in either orientation."""
+    amounts_by_asset = defaultdict(set)
+    for row_index, row in enumerate(table.rows):
+        for column_index, cell in enumerate(row):
+            match = re.fullmatch(r"([\d,]+만?원)(?:이하)?", cell.compact_text)
+            if match is None:
+                continue
+            cells_above = [upper_row[column_index] for upper_row in table.rows[:row_index]]
+            labels = [label.compact_text for label in row[:column_index] + cells_above]
+            assets = [name for name in ASSET_NAMES if any(text.startswith(name) for text in labels)]
+            if len(assets) == 1 and any(map(BASE_LIMIT_PATTERN.search, labels)):
+                amounts_by_asset[assets[0]].add(parse_amount(match[1], 1))
+    limits = [
+        f"{asset} {amount // 10_000:,}만원 이하"
+        for asset, (amount, *other_amounts) in amounts_by_asset.items()
+        if amount and not other_amounts
+    ]
+    return [f"{', '.join(limits)}(출산 자녀가 있으면 기준 완화)"] if limits else []

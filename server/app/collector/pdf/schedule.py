@@ -1,0 +1,160 @@
+"""Extracts the schedule from a table with one step for each row or column, or a row of boxes."""
+
+import re
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
+from datetime import date
+
+from app.announcements.content import ScheduleStep
+from app.announcements.enums import ScheduleStepKind
+from app.collector.dates import parse_date, parse_period
+from app.collector.pdf.layout.blocks import Block
+from app.collector.pdf.layout.paragraphs import Paragraph
+from app.collector.pdf.layout.tables import Cell, Table, list_distinct_cells
+from app.collector.schedule import APPLICATION_LABEL, ScheduleEntry, build_schedule_steps
+from app.text import remove_whitespace
+
+# The first pattern that a label contains gives the step's kind and display label.
+STEP_PATTERNS = (
+    (r"적격자발표", ScheduleStepKind.FINAL_RESULT, "적격자 발표"),
+    (
+        r"^(?!.*당첨자).*서류.*대상자.*발표",
+        ScheduleStepKind.SHORTLIST_RESULT,
+        "서류제출 대상자 발표",
+    ),
+    (r"순번.*발표", ScheduleStepKind.FINAL_RESULT, "순번 발표"),
+    (r"당첨.*발표", ScheduleStepKind.FINAL_RESULT, "당첨자 발표"),
+    (r"(?:입주|예비|선정|최종).*발표", ScheduleStepKind.FINAL_RESULT, "입주 대상자 발표"),
+    (r"계약(?!안내문|금)", ScheduleStepKind.CONTRACT, "계약 체결"),
+    (r"서류(?:제출|접수)", ScheduleStepKind.DOCUMENT_SUBMISSION, "서류 제출"),
+    (r"접수|신청(?:기간|일|$)|청약신청", ScheduleStepKind.APPLICATION, APPLICATION_LABEL),
+    (r"^입주(?:안내|예정|지정|$)", ScheduleStepKind.MOVE_IN, "입주"),
+)
+EXCLUDED_LABEL_PATTERN = re.compile(r"포기|배정결과|장소|재입찰|예약|정정전|변경전|당초")
+TARGET_PATTERN = re.compile(
+    r"(?:\d[,·~])*\d순위|(?:우선|일반|특별)공급|사전청약|본청약|인터넷|온라인|현장|전자"
+)
+INCOME_BAND_PATTERN = re.compile(r"\d+%(?:초과|이하)")
+SEGMENT_START_PATTERN = re.compile(r"(?=\[[^\]]{2,}\])")
+UNDATED_PATTERN = re.compile(r".{0,20}?(?:개별|별도) ?(?:안내|통보)")
+POSTED_DATE_PATTERN = re.compile(r"공고일[은는]?[(\[:]?\W?(\d{2,4}[.년]\d\d?[.월]\d\d?)")
+APPLICATION_PARAGRAPH_PATTERN = re.compile(r"(?:신청|접수|신청접수)기간:")
+MAX_LABEL_LENGTH = 40
+STEP_BOX_CELL_COUNT = 2
+
+# The cell that holds a date, and the labels above it and to its left.
+LabelledCell = tuple[Cell, list[str], list[str]]
+
+
+def extract_schedule_steps(blocks: Sequence[Block]) -> list[ScheduleStep]:
+    """Return the most complete of the schedules that the announcement prints."""
+    posted_date = find_posted_date(blocks)
+    schedules = [read_steps(tables, posted_date) for tables in group_tables(blocks)]
+    schedules += [
+        read_application_paragraph(block, posted_date)
+        for block in blocks
+        if isinstance(block, Paragraph) and APPLICATION_PARAGRAPH_PATTERN.match(block.compact_text)
+    ]
+    return max(filter(has_application_date, schedules), key=count_dated_steps, default=[])
+
+
+def has_application_date(steps: list[ScheduleStep]) -> bool:
+    return any(step.kind is ScheduleStepKind.APPLICATION and step.date for step in steps)
+
+
+def count_dated_steps(steps: list[ScheduleStep]) -> tuple[int, int]:
+    kinds = [step.kind for step in steps if step.date]
+    return len(set(kinds)), len(kinds)
+
+
+def find_posted_date(blocks: Sequence[Block]) -> date | None:
+    """The posted date supplies the year of the dates that are printed without one."""
+    texts = (block.compact_text for block in blocks if isinstance(block, Paragraph))
+    dates = [parse_date(text) for text in POSTED_DATE_PATTERN.findall(" ".join(texts))]
+    return max(filter(None, dates), key=dates.count, default=None)
+
+
+def group_tables(blocks: Sequence[Block]) -> list[list[Table]]:
+    """Return each table alone, except the one-step boxes of a page, which form one schedule."""
+    tables = [block for block in blocks if isinstance(block, Table)]
+    boxes_by_page = defaultdict(list)
+    for table in tables:
+        if len(table.cells) == STEP_BOX_CELL_COUNT:
+            boxes_by_page[table.page_number].append(table)
+    return [[table] for table in tables] + list(boxes_by_page.values())
+
+
+def read_steps(tables: list[Table], posted_date: date | None) -> list[ScheduleStep]:
+    entries, undated_steps = [], {}
+    for cell, step_labels, other_labels in (c for table in tables for c in find_step_cells(table)):
+        for segment in SEGMENT_START_PATTERN.split(cell.spaced_text):
+            # The words before the first date can name a rank, a channel or another step.
+            prefix = remove_whitespace(re.split(r"\d+ ?[.월년]", segment)[0])
+            own_label = prefix if prefix.startswith("[서류") else ""
+            if not (step_type := classify_step([*step_labels, own_label])):
+                continue
+            if period := parse_period(segment, posted_date):
+                target = describe_target([*other_labels, *step_labels[1:], prefix])
+                entries.append(ScheduleEntry(*step_type, period, target))
+            elif match := UNDATED_PATTERN.match(segment):
+                kind, label = step_type
+                undated_steps[label] = ScheduleStep(kind=kind, label=label, note=match[0])
+    steps = [*build_schedule_steps(entries), *undated_steps.values()]
+    return assign_page_number(steps, tables[0])
+
+
+def find_step_cells(table: Table) -> Iterator[LabelledCell]:
+    for cell in table.cells:
+        row_indexes = [index for index, row in enumerate(table.rows) if cell in row]
+        column_index = table.rows[row_indexes[0]].index(cell)
+        column_labels = read_labels([row[column_index] for row in table.rows[: row_indexes[0]]])
+        left_cells = [left for index in row_indexes for left in table.rows[index][:column_index]]
+        row_labels = read_labels(left_cells)
+        if any(map(EXCLUDED_LABEL_PATTERN.search, column_labels)):
+            continue
+        if classify_step(column_labels):
+            yield cell, column_labels, row_labels
+        elif len(row_labels) == len(list_distinct_cells(left_cells)) and classify_step(row_labels):
+            yield cell, row_labels, []
+
+
+def read_labels(cells: list[Cell]) -> list[str]:
+    """Return the leading cells that are short and hold no date."""
+    labels = []
+    for cell in list_distinct_cells(cells):
+        text = cell.compact_text
+        if len(text) > MAX_LABEL_LENGTH or re.search(r"\d[.:]\d|개별|별도", text):
+            break
+        labels.append(text)
+    return labels
+
+
+def classify_step(labels: list[str]) -> tuple[ScheduleStepKind, str] | None:
+    """The last label is the most specific one."""
+    for text in reversed(labels):
+        for pattern, kind, label in STEP_PATTERNS:
+            if re.search(pattern, text):
+                return kind, label
+    return None
+
+
+def describe_target(labels: list[str]) -> str:
+    text = re.sub(r"\([^()]*불가\)", "", " ".join(labels))
+    names = TARGET_PATTERN.findall(text)
+    if income_band := INCOME_BAND_PATTERN.search(text):
+        names.insert(0, f"소득 {income_band[0].replace('%', '% ')}")
+    return " ".join(dict.fromkeys(names))
+
+
+def read_application_paragraph(
+    paragraph: Paragraph, posted_date: date | None
+) -> list[ScheduleStep]:
+    period = parse_period(paragraph.text, posted_date)
+    entries = (
+        [ScheduleEntry(ScheduleStepKind.APPLICATION, APPLICATION_LABEL, period)] if period else []
+    )
+    return assign_page_number(build_schedule_steps(entries), paragraph)
+
+
+def assign_page_number(steps: list[ScheduleStep], block: Block) -> list[ScheduleStep]:
+    return [step.model_copy(update={"pdf_page_number": block.page_number}) for step in steps]
