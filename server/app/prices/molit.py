@@ -4,7 +4,8 @@ from dataclasses import dataclass
 
 from lxml import etree
 
-from app.collector.http_client import UpstreamError
+from app.collector.http_client import ParseError, UpstreamError
+from app.collector.sources.data_go_kr import REASON_BY_CODE
 from app.prices.molit_rows import Row, parse_row
 from app.prices.schemas import Transaction
 
@@ -13,30 +14,12 @@ NO_DATA_CODE = 3
 DAILY_QUOTA_CODE = 22
 RATE_LIMIT_CODE = 23
 
-# The response's own message is not reported, because it could repeat the service key.
-DESCRIPTION_BY_RESULT_CODE = {
-    10: "a request parameter is invalid",
-    11: "a request parameter is missing",
-    12: "the service does not exist",
-    20: "DATA_GO_KR_SERVICE_KEY is not approved for this service",
-    DAILY_QUOTA_CODE: "the daily quota is exhausted",
-    RATE_LIMIT_CODE: "the per-second rate limit is exceeded",
-    29: "the server's IP address is blocked",
-    30: "DATA_GO_KR_SERVICE_KEY is not registered",
-    31: "DATA_GO_KR_SERVICE_KEY has expired",
-    32: "the server's IP address is not registered",
-}
-
 
 class ResultCodeError(UpstreamError):
     def __init__(self, result_code: int) -> None:
-        description = DESCRIPTION_BY_RESULT_CODE.get(result_code, "the provider failed")
-        super().__init__(f"result code {result_code}: {description}")
+        reason = REASON_BY_CODE.get(result_code, "the provider failed")
+        super().__init__(f"result code {result_code}: {reason}")
         self.result_code = result_code
-
-
-class MalformedResponseError(UpstreamError):
-    pass
 
 
 @dataclass(frozen=True)
@@ -76,7 +59,7 @@ def parse_xml(body: bytes) -> etree._Element:
         return etree.fromstring(body, etree.XMLParser(remove_comments=True))
     except etree.XMLSyntaxError as error:
         line, column = error.position
-        raise MalformedResponseError(
+        raise ParseError(
             f"the response is not well-formed XML (line {line}, column {column})"
         ) from None
 
@@ -84,7 +67,7 @@ def parse_xml(body: bytes) -> etree._Element:
 def read_integer(root: etree._Element, path: str) -> int:
     text = root.findtext(path, "").strip()
     if not text.isdecimal():
-        raise MalformedResponseError(f"the response has no numeric {path}")
+        raise ParseError(f"the response has no numeric {path}")
     return int(text)
 
 
@@ -94,7 +77,7 @@ def parse_rows(rows: list[Row]) -> list[Transaction]:
         try:
             transaction = parse_row(row)
         except ValueError as error:
-            raise MalformedResponseError(f"item {row_number}: {error}") from None
+            raise ParseError(f"item {row_number}: {error}") from None
         if transaction is not None:
             transactions.append(transaction)
     return transactions

@@ -9,12 +9,11 @@ import httpx
 from pydantic import SecretStr
 
 from app.clock import KST, to_korean_date
-from app.collector.http_client import UpstreamClient, UpstreamError, UpstreamResponse
+from app.collector.http_client import ParseError, UpstreamClient, UpstreamError, UpstreamResponse
 from app.context import ServerContext
 from app.prices.molit import (
     DAILY_QUOTA_CODE,
     RATE_LIMIT_CODE,
-    MalformedResponseError,
     ResultCodeError,
     TransactionPage,
     parse_page,
@@ -86,7 +85,7 @@ def parse_response(response: UpstreamResponse) -> TransactionPage:
     if response.status_code == httpx.codes.OK:
         return parse_page(response.body)
     # A result code in the body is more specific than the HTTP status, so its error propagates.
-    with suppress(MalformedResponseError):
+    with suppress(ParseError):
         parse_page(response.body)
     if response.status_code == httpx.codes.TOO_MANY_REQUESTS:
         # The gateway also reports both limits in plain text.
