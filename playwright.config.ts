@@ -24,7 +24,11 @@ export default defineConfig({
     timezoneId: 'Asia/Seoul',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: findChromium()},
+    launchOptions: {
+      executablePath: findChromium(),
+      // Without a GPU, Chromium's GPU emulation is much slower than its software rasterizer.
+      args: ['--disable-gpu'],
+    },
   },
   projects: [
     {name: 'setup', testMatch: 'server.setup.ts'},

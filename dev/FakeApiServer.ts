@@ -9,6 +9,7 @@ import {json} from 'node:stream/consumers';
 import {WebSocketServer} from 'ws';
 import type {paths} from '../src/api/schema';
 import type {ApiSchemas} from '../src/types/api.types';
+import {toSummary} from '../src/utils/announcementVersions';
 
 type ResponseBody<Path extends keyof paths> = paths[Path] extends {
   get: {responses: {200: {content: {'application/json': infer Body}}}};
@@ -101,9 +102,9 @@ export class FakeApiServer {
     since: string | null,
   ): ApiSchemas['AnnouncementList'] {
     return {
-      items: [...this.announcements.values()].filter(
-        ({updatedAt}) => since === null || updatedAt > since,
-      ),
+      items: [...this.announcements.values()]
+        .filter(({updatedAt}) => since === null || updatedAt > since)
+        .map(detail => ({...toSummary(detail), status: detail.status})),
       nextSince: new Date(this.lastUpdateTime).toISOString(),
       isSnapshot: since === null,
     };

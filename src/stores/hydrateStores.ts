@@ -1,6 +1,7 @@
 import {useAnnouncementStore} from './announcement.store';
 import {useBookmarkStore} from './bookmark.store';
 import {useChecklistStore} from './checklist.store';
+import {useDetailStore} from './detail.store';
 import {useFilterStore} from './filter.store';
 import {useGuideStore} from './guide.store';
 import {useLanguageStore} from './language.store';
@@ -13,6 +14,7 @@ const PERSISTED_STORES = [
   useAnnouncementStore,
   useBookmarkStore,
   useChecklistStore,
+  useDetailStore,
   useFilterStore,
   useGuideStore,
   useLanguageStore,

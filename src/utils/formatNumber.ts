@@ -1,6 +1,7 @@
 import {t} from 'i18next';
+import floor from 'lodash-es/floor';
 
-const KRW_PER_MANWON = 10_000;
+export const KRW_PER_MANWON = 10_000;
 const SQUARE_METERS_PER_PYEONG = 3.3058;
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -35,7 +36,8 @@ export function formatExactKrw(amountKrw: number): string {
 /** "84.97m² (25.7평)". */
 export function formatArea(areaM2: number): string {
   return t('common.area', {
-    squareMeters: Number(areaM2.toFixed(2)),
+    // Rounding 59.998 up to 60 would cross a size class that eligibility rules depend on.
+    squareMeters: floor(areaM2, 2),
     pyeong: (areaM2 / SQUARE_METERS_PER_PYEONG).toFixed(1),
   });
 }

@@ -6,12 +6,19 @@ export function isWebUrl(url: string): boolean {
   return /^https?:\/\//i.test(url);
 }
 
+function reportFailure(): void {
+  showToast({message: t('common.linkFailed')});
+}
+
 /** Opens the browser. URLs come from other sites, so any scheme but http and https is refused. */
 export async function openWebLink(url: string): Promise<void> {
-  const reportFailure = () => showToast({message: t('common.linkFailed')});
-  if (isWebUrl(url)) {
-    await Linking.openURL(url).catch(reportFailure);
-  } else {
+  if (!isWebUrl(url)) {
+    reportFailure();
+    return;
+  }
+  try {
+    await Linking.openURL(url);
+  } catch {
     reportFailure();
   }
 }

@@ -1,13 +1,14 @@
 import {type ReactNode, useState} from 'react';
 import {Pressable, View} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
-import {AppText} from './AppText';
 import {Icon} from './Icon';
+import {RowText} from './RowText';
 
 const EXPAND_ANIMATION = FadeIn.duration(180);
 
 interface AccordionItemProps {
   title: string;
+  description?: string;
   isInitiallyExpanded?: boolean;
   children: ReactNode;
 }
@@ -15,6 +16,7 @@ interface AccordionItemProps {
 /** One section of an accordion. Put several in a `DividedCard`. */
 export function AccordionItem({
   title,
+  description,
   isInitiallyExpanded = false,
   children,
 }: AccordionItemProps) {
@@ -26,9 +28,7 @@ export function AccordionItem({
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         className="min-h-12 flex-row items-center gap-3 py-3.5 active:opacity-60">
-        <AppText variant="bodyStrong" tone="heading" className="flex-1">
-          {title}
-        </AppText>
+        <RowText title={title} description={description} />
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
       </Pressable>
       {isExpanded && (

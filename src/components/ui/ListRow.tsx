@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {type AccessibilityProps, Pressable, View} from 'react-native';
-import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
+import {RowText} from './RowText';
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -29,16 +29,7 @@ export function ListRow({
           <Icon name={icon} />
         </View>
       )}
-      <View className="flex-1">
-        <AppText variant="bodyStrong" tone="heading">
-          {title}
-        </AppText>
-        {description !== undefined && (
-          <AppText variant="caption" tone="muted">
-            {description}
-          </AppText>
-        )}
-      </View>
+      <RowText title={title} description={description} />
       {trailing}
     </>
   );

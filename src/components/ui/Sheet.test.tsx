@@ -1,0 +1,30 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {BackHandler, Platform} from 'react-native';
+import {launchOnboardedApp, navigateTo} from '../../../test/app';
+
+function openFilterSheet() {
+  fireEvent.press(screen.getByRole('button', {name: 'Filters'}));
+  return screen.getByRole('button', {name: 'Reset'});
+}
+
+it("closes on Android's back button", async () => {
+  await launchOnboardedApp();
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const sheetButton = openFilterSheet();
+  const [, handleBack] = addBackListener.mock.lastCall;
+  platform.restore();
+
+  await act(async () => handleBack());
+
+  expect(sheetButton).not.toBeOnTheScreen();
+});
+
+it('closes when another screen opens', async () => {
+  await launchOnboardedApp();
+  const sheetButton = openFilterSheet();
+
+  await navigateTo('Bookmarks');
+
+  expect(sheetButton).not.toBeOnTheScreen();
+});
