@@ -1,9 +1,13 @@
 """Operator configuration, read from the environment and `.env`. See `.env.example`."""
 
+import json
+import ssl
+from pathlib import Path
 from typing import Annotated, Any, Literal, Self
 from urllib.parse import unquote
 
 from pydantic import (
+    AfterValidator,
     BeforeValidator,
     Field,
     FilePath,
@@ -16,9 +20,11 @@ from pydantic import (
     field_validator,
     model_validator,
 )
-from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict, SettingsError
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 LogLevel = Literal["DEBUG", "INFO", "WARNING", "ERROR"]
+HeaderValue = Annotated[str, Field(pattern=r"^[[:print:]]+$")]
+MailAddress = Annotated[str, Field(pattern=r"^.+@.+$")]
 
 # Each group configures one feature, so either all of its settings are present or none.
 SETTING_GROUPS = (
@@ -29,7 +35,7 @@ SETTING_GROUPS = (
 
 
 class ConfigurationError(SystemExit):
-    """Stops start-up without a traceback. `problem` starts with the name of the variable."""
+    """Stops start-up. `problem` starts with the name of the variable."""
 
     def __init__(self, problem: str) -> None:
         super().__init__(f"Invalid configuration: {problem}")
@@ -39,8 +45,29 @@ def split_host_list(value: object) -> object:
     return value.lower().replace(",", " ").split() if isinstance(value, str) else value
 
 
+def parse_json(value: object) -> object:
+    """Replaces the library's decoding, whose error does not give the variable's exact name."""
+    return json.loads(value) if isinstance(value, str) else value
+
+
+def check_ca_file(ca_file: Path) -> Path:
+    try:
+        ssl.create_default_context(cafile=ca_file)
+    except OSError:
+        raise ValueError("must be a readable PEM file of certificates") from None
+    return ca_file
+
+
+def check_cipher_list(cipher_list: str) -> str:
+    try:
+        ssl.SSLContext(ssl.PROTOCOL_TLS_CLIENT).set_ciphers(cipher_list)
+    except ssl.SSLError:
+        raise ValueError("must be an OpenSSL cipher list") from None
+    return cipher_list
+
+
 class Settings(BaseSettings):
-    model_config = SettingsConfigDict(env_file=".env", env_ignore_empty=True)
+    model_config = SettingsConfigDict(env_file=".env", env_ignore_empty=True, allow_inf_nan=False)
 
     database_url: PostgresDsn
     log_level: Annotated[LogLevel, BeforeValidator(str.upper)] = "INFO"
@@ -52,11 +79,11 @@ class Settings(BaseSettings):
     lh_poll_seconds: PositiveFloat = 180
     myhome_poll_seconds: PositiveFloat = 600
 
-    user_agent: str = "Jipkkachi/1.0 (public housing announcement alerts)"
+    user_agent: HeaderValue = "Jipkkachi/1.0 (public housing announcement alerts)"
     crawl_delay_seconds: float = Field(default=2, ge=0)
     robots_exempt_hosts: Annotated[list[str], NoDecode, BeforeValidator(split_host_list)] = []
-    upstream_ca_file: FilePath | None = None
-    upstream_tls_ciphers: str | None = None
+    upstream_ca_file: Annotated[FilePath, AfterValidator(check_ca_file)] | None = None
+    upstream_tls_ciphers: Annotated[str, AfterValidator(check_cipher_list)] | None = None
 
     fcm_base_url: HttpUrl = HttpUrl("https://fcm.googleapis.com")
     fcm_service_account_file: FilePath | None = None
@@ -74,7 +101,7 @@ class Settings(BaseSettings):
         "https://www.molit.go.kr/dev/board/board_rss.jsp?rss_id=NEWS"
     )
     gyeonggi_news_feed_url: HttpUrl = HttpUrl("https://gnews.gg.go.kr/rss/gnewsRssBodo.do")
-    extra_news_feeds: dict[str, HttpUrl] = {}
+    extra_news_feeds: Annotated[dict[str, HttpUrl], NoDecode, BeforeValidator(parse_json)] = {}
 
     guide_file: FilePath | None = None
     ads_file: FilePath | None = None
@@ -83,8 +110,8 @@ class Settings(BaseSettings):
     smtp_port: int = Field(default=587, ge=1, le=65535)
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    smtp_sender: str | None = None
-    operator_email: str | None = None
+    smtp_sender: MailAddress | None = None
+    operator_email: MailAddress | None = None
 
     @field_validator("data_go_kr_service_key")
     @classmethod
@@ -109,8 +136,6 @@ def load_settings(overrides: dict[str, Any] | None = None) -> Settings:
     """
     try:
         return Settings(**(overrides or {}))
-    except SettingsError as error:
-        raise ConfigurationError(str(error)) from None
     except ValidationError as error:
         problems = [
             f"{str(problem['loc'][0]).upper()}: {problem['msg']}"

@@ -6,14 +6,14 @@ import psycopg
 import pytest
 from hypothesis import settings as hypothesis_settings
 from psycopg import sql
-from pydantic import HttpUrl
 
-from app.config import Settings
 from app.context import open_context
 from dev.databases import create_temporary_database
-from dev.loopback import LOOPBACK_HOST
+from dev.loopback import LOOPBACK_HOST, build_loopback_url
+from dev.settings import IsolatedSettings, get_upstream_urls
 from tests.support.api import open_api_client
 from tests.support.clock import FakeClock
+from tests.support.database_proxy import open_database_proxy
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -43,22 +43,26 @@ def refusing_url():
     """A loopback URL that refuses connections, because its socket is bound but never listens."""
     with socket.socket() as bound_socket:
         bound_socket.bind((LOOPBACK_HOST, 0))
-        yield f"http://{LOOPBACK_HOST}:{bound_socket.getsockname()[1]}"
+        yield build_loopback_url(bound_socket.getsockname()[1])
 
 
 @pytest.fixture
-def settings(database_url, refusing_url, monkeypatch):
+def settings(database_url, refusing_url):
     """Settings that ignore the developer's environment and `.env` file, and name no real site."""
-    for field_name in Settings.model_fields.keys() - {"database_url"}:
-        monkeypatch.delenv(field_name.upper(), raising=False)
-    upstream_urls = {
-        field_name: f"{refusing_url}{field.default.path}"
-        for field_name, field in Settings.model_fields.items()
-        if isinstance(field.default, HttpUrl)
-    }
-    return Settings(
-        _env_file=None, database_url=database_url, crawl_delay_seconds=0, **upstream_urls
+    return IsolatedSettings(
+        database_url=database_url, crawl_delay_seconds=0, **get_upstream_urls(refusing_url)
     )
+
+
+@pytest.fixture
+async def database_proxy(database_url):
+    async with open_database_proxy(database_url) as proxy:
+        yield proxy
+
+
+@pytest.fixture
+def proxied_settings(settings, database_proxy):
+    return settings.model_copy(update={"database_url": database_proxy.url})
 
 
 @pytest.fixture

@@ -28,7 +28,7 @@ async def get_gh_list(
 ) -> HTMLResponse:
     posts = [
         post
-        for post in sort_newest_first(sites.gh_posts)
+        for post in sort_newest_first(sites.get_listed_gh_posts(board, page_number))
         if BOARD_BY_SUPPLY_TYPE.get(post.supply_type, RENTAL_BOARD) == board
     ]
     rows = [render_list_row(post, number, sites.today) for number, post in enumerate(posts, 1)]

@@ -1,5 +1,6 @@
 """The state of the fake announcement sites."""
 
+from collections import Counter
 from datetime import date
 from pathlib import Path
 from typing import Annotated
@@ -23,6 +24,8 @@ class FakeSites:
         published_posts_file.touch()
         json_lines = published_posts_file.read_bytes().splitlines()
         self.published_posts = [Post.model_validate_json(line) for line in json_lines]
+        self._initial_gh_posts = self.gh_posts
+        self._scan_count_by_board: Counter[str] = Counter()
 
     @property
     def today(self) -> date:
@@ -31,6 +34,12 @@ class FakeSites:
     @property
     def gh_posts(self) -> list[Post]:
         return self._gh_sample_posts + self.published_posts
+
+    def get_listed_gh_posts(self, board: str, page_number: int) -> list[Post]:
+        """Hide new posts from a board's first scan, which the collector stores without pushes."""
+        if page_number == 1:
+            self._scan_count_by_board[board] += 1
+        return self.gh_posts if self._scan_count_by_board[board] > 1 else self._initial_gh_posts
 
     def add_published_post(self, post: Post) -> None:
         with self._published_posts_file.open("a", encoding="utf-8") as file:

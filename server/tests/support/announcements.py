@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, timedelta
 
 from app.announcements.content import AnnouncementContent
 from app.announcements.enums import RegionScope, SourceStatus, SupplyType
@@ -35,3 +35,12 @@ async def insert_announcement(context, **overrides):
         await save_announcement(session, announcement, context.clock())
         await session.commit()
     return announcement
+
+
+async def insert_announcements(context, count, **overrides):
+    """Insert `gh-1` to `gh-<count>`, each posted a minute after the previous one."""
+    async with context.create_session() as session, session.begin():
+        for number in range(1, count + 1):
+            posted_at = DEFAULT_TIME + timedelta(minutes=number)
+            fields = {"id": f"gh-{number}", "posted_at": posted_at} | overrides
+            await save_announcement(session, build_announcement(**fields), context.clock())
