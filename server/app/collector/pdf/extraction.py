@@ -1,7 +1,7 @@
 """Extracts the sections of an announcement's detail from its PDF."""
 
 from app.announcements.content import AnnouncementContent
-from app.collector.pdf.documents import extract_required_documents
+from app.collector.pdf.documents.checklist import extract_required_documents
 from app.collector.pdf.eligibility.items import extract_eligibility_items
 from app.collector.pdf.layout.blocks import read_blocks
 from app.collector.pdf.schedule import extract_schedule_steps

@@ -3,6 +3,7 @@
 import re
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
 from datetime import date
 
 from app.announcements.content import ScheduleStep
@@ -31,19 +32,26 @@ STEP_PATTERNS = (
     (r"^입주(?:안내|예정|지정|$)", ScheduleStepKind.MOVE_IN, "입주"),
 )
 EXCLUDED_LABEL_PATTERN = re.compile(r"포기|배정결과|장소|재입찰|예약|정정전|변경전|당초")
-TARGET_PATTERN = re.compile(
-    r"(?:\d[,·~])*\d순위|(?:우선|일반|특별)공급|사전청약|본청약|인터넷|온라인|현장|전자"
-)
+TARGET_PATTERN = re.compile(r"(?:\d[,·~])*\d순위|(?:우선|일반|특별)공급|사전청약|본청약|현장|전자")
 INCOME_BAND_PATTERN = re.compile(r"\d+%(?:초과|이하)")
 SEGMENT_START_PATTERN = re.compile(r"(?=\[[^\]]{2,}\])")
 UNDATED_PATTERN = re.compile(r".{0,20}?(?:개별|별도) ?(?:안내|통보)")
 POSTED_DATE_PATTERN = re.compile(r"공고일[은는]?[(\[:]?\W?(\d{2,4}[.년]\d\d?[.월]\d\d?)")
 APPLICATION_PARAGRAPH_PATTERN = re.compile(r"(?:신청|접수|신청접수)기간:")
+DATE_START_PATTERN = re.compile(r"\d+ ?[.월년]")
+MAX_DATE_OFFSET = 30
 MAX_LABEL_LENGTH = 40
 STEP_BOX_CELL_COUNT = 2
 
-# The cell that holds a date, and the labels above it and to its left.
-LabelledCell = tuple[Cell, list[str], list[str]]
+
+@dataclass(frozen=True)
+class StepCell:
+    text: str
+    step_labels: list[str]
+    """The labels that name the step, from general to specific."""
+    target_labels: list[str]
+    """The labels of the rows to which the cell applies."""
+    complex_names: list[str]
 
 
 def extract_schedule_steps(blocks: Sequence[Block]) -> list[ScheduleStep]:
@@ -86,36 +94,51 @@ def group_tables(blocks: Sequence[Block]) -> list[list[Table]]:
 
 def read_steps(tables: list[Table], posted_date: date | None) -> list[ScheduleStep]:
     entries, undated_steps = [], {}
-    for cell, step_labels, other_labels in (c for table in tables for c in find_step_cells(table)):
-        for segment in SEGMENT_START_PATTERN.split(cell.spaced_text):
+    for cell in (cell for table in tables for cell in find_step_cells(table)):
+        for segment in SEGMENT_START_PATTERN.split(cell.text):
             # The words before the first date can name a rank, a channel or another step.
-            prefix = remove_whitespace(re.split(r"\d+ ?[.월년]", segment)[0])
+            prefix = remove_whitespace(DATE_START_PATTERN.split(segment)[0])
             own_label = prefix if prefix.startswith("[서류") else ""
-            if not (step_type := classify_step([*step_labels, own_label])):
+            if not (step_type := classify_step([*cell.step_labels, own_label])):
                 continue
+            kind, label = step_type
             if period := parse_period(segment, posted_date):
-                target = describe_target([*other_labels, *step_labels[1:], prefix])
-                entries.append(ScheduleEntry(*step_type, period, target))
+                entries.append(
+                    ScheduleEntry(kind, label, period, describe_target(cell, kind, prefix))
+                )
             elif match := UNDATED_PATTERN.match(segment):
-                kind, label = step_type
                 undated_steps[label] = ScheduleStep(kind=kind, label=label, note=match[0])
     steps = [*build_schedule_steps(entries), *undated_steps.values()]
     return assign_page_number(steps, tables[0])
 
 
-def find_step_cells(table: Table) -> Iterator[LabelledCell]:
+def find_step_cells(table: Table) -> list[StepCell]:
+    row_cells = []
+    for row in table.rows:
+        labels, cells = read_labels(row), list_distinct_cells(row)
+        if len(labels) < len(cells) and classify_step(labels[:1]):
+            row_cells.append(StepCell(cells[len(labels)].spaced_text, labels, [], []))
+    step_cells = row_cells if len(row_cells) > 1 else list(find_column_step_cells(table))
+    return [
+        cell for cell in step_cells if not EXCLUDED_LABEL_PATTERN.search(" ".join(cell.step_labels))
+    ]
+
+
+def find_column_step_cells(table: Table) -> Iterator[StepCell]:
+    header_cell, *name_cells = dict.fromkeys(row[0] for row in table.rows)
+    has_complex_column = header_cell.compact_text.startswith("단지") and len(name_cells) > 1
     for cell in table.cells:
-        row_indexes = [index for index, row in enumerate(table.rows) if cell in row]
-        column_index = table.rows[row_indexes[0]].index(cell)
-        column_labels = read_labels([row[column_index] for row in table.rows[: row_indexes[0]]])
-        left_cells = [left for index in row_indexes for left in table.rows[index][:column_index]]
-        row_labels = read_labels(left_cells)
-        if any(map(EXCLUDED_LABEL_PATTERN.search, column_labels)):
+        rows = [row for row in table.rows if cell in row]
+        column_index = rows[0].index(cell)
+        cells_above = [row[column_index] for row in table.rows[: table.rows.index(rows[0])]]
+        step_labels = read_labels(cells_above)
+        # Below the dates comes a row of instructions, which can mention other dates.
+        is_below_dates = len(step_labels) < len(list_distinct_cells(cells_above))
+        if is_below_dates and not DATE_START_PATTERN.search(cell.text[:MAX_DATE_OFFSET]):
             continue
-        if classify_step(column_labels):
-            yield cell, column_labels, row_labels
-        elif len(row_labels) == len(list_distinct_cells(left_cells)) and classify_step(row_labels):
-            yield cell, row_labels, []
+        target_labels = [label for row in rows for label in read_labels(row[:column_index])]
+        complex_names = [row[0].label_text for row in rows] if has_complex_column else []
+        yield StepCell(cell.spaced_text, step_labels, target_labels, complex_names)
 
 
 def read_labels(cells: list[Cell]) -> list[str]:
@@ -138,12 +161,15 @@ def classify_step(labels: list[str]) -> tuple[ScheduleStepKind, str] | None:
     return None
 
 
-def describe_target(labels: list[str]) -> str:
-    text = re.sub(r"\([^()]*불가\)", "", " ".join(labels))
-    names = TARGET_PATTERN.findall(text)
-    if income_band := INCOME_BAND_PATTERN.search(text):
-        names.insert(0, f"소득 {income_band[0].replace('%', '% ')}")
-    return " ".join(dict.fromkeys(names))
+def describe_target(cell: StepCell, kind: ScheduleStepKind, prefix: str) -> str:
+    """Only the application days differ by rank and income."""
+    target_labels = cell.target_labels if kind is ScheduleStepKind.APPLICATION else []
+    text = re.sub(r"\([^()]*불가\)", "", " ".join([*target_labels, *cell.step_labels[1:], prefix]))
+    income_band = INCOME_BAND_PATTERN.search(text)
+    income_names = [f"소득 {income_band[0].replace('%', '% ')}"] if income_band else []
+    return " ".join(
+        dict.fromkeys([*cell.complex_names, *income_names, *TARGET_PATTERN.findall(text)])
+    )
 
 
 def read_application_paragraph(

@@ -21,7 +21,7 @@ NEXT_SECTION_PATTERN = re.compile(
 SUBHEADING_MARKERS = ("", "■", "□", "▣", "▌", "▮", "◼", "∎", "●", "◈", "◆")
 CATEGORY_WORD = (
     r"공통|일반|대학생|취업준비생|청년|사회초년생|(?:예비)?신혼부부|한부모(?:가족)?|고령자|주거급여수급자"
-    r"|주거약자|다자녀(?:가구)?|신생아(?:가구)?|노부모부양|생애최초|산업?단지?근로자|창업인|장애인|수급자"
+    r"|주거약자|다자녀(?:가구)?|신생아(?:가구)?|노부모부양|생애최초|산업?단지?근로자|창업인|소상공인|장애인|수급자"
 )
 CATEGORY_PATTERN = re.compile(rf"(?:(?:{CATEGORY_WORD})(?:[·,/]|및)?)+|\d순위|[가나]군")
 SUPPLY_CLASS_PATTERN = re.compile(r".*특별공급|일반공급|우선공급|사전청약당첨자")
@@ -31,7 +31,7 @@ def get_title(paragraph: Paragraph) -> str | None:
     """Return the text without remarks, if it is short enough to be a heading."""
     title = re.split(r"[※*]", remove_parentheses(paragraph.text))[0].strip()
     is_heading = 1 < len(remove_whitespace(title)) <= MAX_HEADING_LENGTH
-    return title if is_heading and not title.endswith((".", "것")) else None
+    return title if is_heading and not title.endswith((".", "것")) and title[:2] != "<표" else None
 
 
 def is_chapter_heading(block: Block, title_pattern: re.Pattern[str]) -> bool:
@@ -73,7 +73,7 @@ def parse_category_heading(paragraph: Paragraph) -> str | None:
     title = re.sub(r" ?· ?", "·", get_title(paragraph) or "")
     name = re.sub(r" ?계층| ?(?:신청|입주) ?자격$", "", title)
     compact_name = remove_whitespace(name)
-    is_numbered = paragraph.marker[:1].isdigit() and not paragraph.marker.endswith(")")
+    is_numbered = bool(re.fullmatch(r"[0-9][0-9.-]*", paragraph.marker))
     is_category = (
         (is_numbered and "-" in paragraph.marker and not re.search("기준|방법|순위", compact_name))
         or ((is_numbered or is_subheading(paragraph)) and CATEGORY_PATTERN.fullmatch(compact_name))

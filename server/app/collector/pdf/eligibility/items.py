@@ -30,7 +30,7 @@ MAX_TEXT_LENGTH = 170
 
 # The sentence that opens a list of conditions: "입주자모집공고일 현재 무주택자로서 …".
 LEAD_PATTERN = re.compile(
-    r"^.{0,50}(?:공고일|신청일).{0,20}현재.*(?:무주택|갖춘|충족)|^무주택\w*로서"
+    r"^.{0,50}(?:공고일|신청일).{0,20}현재.*(?:무주택|갖춘|충족|하나에해당)|^신청자격:|^무주택\w*로서"
 )
 CONDITION_END_PATTERN = re.compile(
     r"(?:것|자|사람|분|청년|구성원|가구|가족|계층|생|인|이하|주민|가능|배제)$"
@@ -55,14 +55,18 @@ class SectionReader:
         self._category = COMMON_CATEGORY
         self._subheading = ""
         self._is_in_condition_list = False
+        self._is_in_selection_chapter = False
 
     def read_paragraph(self, paragraph: Paragraph) -> None:
         if category := parse_category_heading(paragraph):
             self._category, self._subheading, self._is_in_condition_list = category, "", True
+            self._is_in_selection_chapter = False
         elif is_chapter_heading(paragraph, SECTION_TITLE_PATTERN):
             self._category, self._subheading = COMMON_CATEGORY, ""
+            self._is_in_selection_chapter = False
         elif is_chapter_heading(paragraph, SELECTION_TITLE_PATTERN):
-            self._category, self._subheading = COMMON_CATEGORY, paragraph.text
+            self._category, self._subheading = COMMON_CATEGORY, ""
+            self._is_in_selection_chapter = True
         elif is_subheading(paragraph) and ":" not in paragraph.text:
             title = remove_whitespace(get_title(paragraph) or "")
             self._subheading = paragraph.text
@@ -72,10 +76,9 @@ class SectionReader:
 
     def read_table(self, table: Table) -> None:
         rank_conditions = read_rank_conditions(table)
-        if rank_conditions and not re.search("우선공급|배점", self._subheading):
-            # Within a category, a rank that has a row for each complex is too long to list.
-            if self._category == COMMON_CATEGORY or rank_conditions[0].startswith("1순위:"):
-                for text in filter(is_condition, rank_conditions):
+        if rank_conditions:
+            if self._accepts_ranks(rank_conditions):
+                for text in rank_conditions:
                     self._add_rank_item(text, table)
         elif not self._is_under(EXPLANATION_TITLE_PATTERN):
             for text in read_limit_conditions(table):
@@ -84,12 +87,21 @@ class SectionReader:
                 for text in read_base_asset_limits(table):
                     self._add_item(self._category, text, table)
 
+    def _accepts_ranks(self, rank_conditions: list[str]) -> bool:
+        # Within a category, only one table with one row for each rank is short enough to list.
+        ranks = [text.partition(":")[0] for text in rank_conditions]
+        is_short = self._category == COMMON_CATEGORY or (
+            ranks[:2] == ["1순위", "2순위"] and not self._has_item("^1순위")
+        )
+        is_tie_breaker = re.search("우선공급|배점|동일 ?순위", self._subheading)
+        return is_short and not is_tie_breaker and any(map(is_condition, rank_conditions))
+
     def _read_body_paragraph(self, paragraph: Paragraph) -> None:
         if RANK_ITEM_PATTERN.match(paragraph.compact_text) and is_condition(paragraph.text):
             size_class = re.search(r"전용면적[^)]*", self._subheading)
             prefix = f"({size_class[0]}) " if size_class else ""
             self._add_rank_item(prefix + paragraph.text, paragraph)
-        elif self._is_under(SELECTION_TITLE_PATTERN):
+        elif self._is_in_selection_chapter or self._is_under(SELECTION_TITLE_PATTERN):
             return
         elif LEAD_PATTERN.search(paragraph.compact_text) and is_lead_sentence(paragraph.text):
             self._is_in_condition_list = True
@@ -117,7 +129,8 @@ class SectionReader:
 
     def _add_rank_item(self, text: str, block: Block) -> None:
         category = RANK_CATEGORY if self._category == COMMON_CATEGORY else self._category
-        self._add_item(category, text, block)
+        if not text.endswith("확인"):
+            self._add_item(category, text, block)
 
     def _add_item(self, category: str, text: str, block: Block) -> None:
         main_clause = PROVISO_PATTERN.sub("", LABEL_PREFIX_PATTERN.sub("", text))
@@ -136,7 +149,13 @@ class SectionReader:
 
 
 def extract_eligibility_items(blocks: Sequence[Block]) -> list[EligibilityItem]:
-    return max(map(read_section_items, find_sections(blocks)), key=len, default=[])
+    """Return the items with those of each category together."""
+    items: list[EligibilityItem] = max(
+        map(read_section_items, find_sections(blocks)), key=len, default=[]
+    )
+    categories = [item.category for item in items]
+    items.sort(key=lambda item: categories.index(item.category))
+    return [item.model_copy(update={"order": order}) for order, item in enumerate(items)]
 
 
 def read_section_items(section: list[Block]) -> list[EligibilityItem]:
@@ -175,4 +194,4 @@ def is_condition(text: str) -> bool:
 
 
 def is_lead_sentence(text: str) -> bool:
-    return is_condition(text) or "로서" in text
+    return is_condition(text) or "로서" in text or "제한 없음" in text

@@ -6,12 +6,14 @@ from collections import defaultdict
 from app.collector.pdf.layout.tables import Cell, Table, list_distinct_cells
 from app.collector.pdf.sentences import remove_parentheses
 from app.collector.pdf.supply.numbers import parse_amount
+from app.text import remove_whitespace
 
 RANK_PATTERN = re.compile(r"제?(\d순위)")
 LIMIT_PATTERN = re.compile(r"(?:소득|자산|자동차).*\d\)?(?:%|퍼센트|백?만원).*이하")
 # Limits rise with the number of children. This matches the label of the limit without any.
-BASE_LIMIT_PATTERN = re.compile(r"없|^0[명인]|그외|이외")
+BASE_LIMIT_PATTERN = re.compile(r"없|^0[명인]|그외|그밖|이외")
 ASSET_NAMES = ("총자산", "자동차")
+NESTED_LIST_REFERENCE_PATTERN = re.compile(r"다음의? (?:중 )?어느 ?하나에 해당하는 (?:사람으|자)")
 MAX_RANK_LABEL_LENGTH = 16
 
 
@@ -22,24 +24,40 @@ def read_rank_conditions(table: Table) -> list[str]:
         ranks = [m[1] for cell in label_cells if (m := RANK_PATTERN.fullmatch(cell.compact_text))]
         if not ranks:
             continue
-        prefix, text_cells = ranks[0], [text_cell]
-        group_name = remove_parentheses(label_cells[-1].spaced_text)
-        if len(group_name) > MAX_RANK_LABEL_LENGTH:
-            text_cells.insert(0, label_cells[-1])
-        elif not RANK_PATTERN.fullmatch(label_cells[-1].compact_text):
+        prefix = ranks[0]
+        group_name = remove_parentheses(label_cells[-1].label_text)
+        if len(group_name) <= MAX_RANK_LABEL_LENGTH and not re.search(r"\d", group_name):
             prefix += f"({group_name})"
-        conditions += [f"{prefix}: {text}" for cell in text_cells for text in read_items(cell)]
+        conditions += [f"{prefix}: {text}" for text in read_items(text_cell)]
     return conditions
 
 
 def read_items(cell: Cell) -> list[str]:
-    """Return the top-level list items of `cell`, and the nested ones that state a limit."""
+    """Return the top-level list items of `cell`, each completed by the items nested in it."""
     paragraphs = [paragraph for paragraph in cell.paragraphs if not paragraph.is_footnote]
+    groups: list[list[str]] = []
+    for paragraph in paragraphs:
+        if groups and not paragraph.marker:
+            groups[-1][-1] += f" {paragraph.text}"
+        elif get_marker_style(paragraph.marker) == get_marker_style(paragraphs[0].marker):
+            groups.append([paragraph.text])
+        else:
+            groups[-1].append(paragraph.text)
+    return [inline_nested_items(text, nested_texts) for text, *nested_texts in groups]
+
+
+def inline_nested_items(text: str, nested_texts: list[str]) -> str:
+    if nested_texts and (reference := NESTED_LIST_REFERENCE_PATTERN.search(text)):
+        return text.replace(reference[0], ", ".join(nested_texts))
+    limits = [nested for nested in nested_texts if LIMIT_PATTERN.search(remove_whitespace(nested))]
+    return f"{text}({', '.join(limits)})" if limits else text
+
+
+def read_limits(cell: Cell) -> list[str]:
     return [
         paragraph.text
-        for paragraph in paragraphs
-        if get_marker_style(paragraph.marker) == get_marker_style(paragraphs[0].marker)
-        or LIMIT_PATTERN.search(paragraph.compact_text)
+        for paragraph in cell.paragraphs
+        if LIMIT_PATTERN.search(paragraph.compact_text) and not paragraph.is_footnote
     ]
 
 
@@ -50,11 +68,10 @@ def get_marker_style(marker: str) -> str:
 def read_limit_conditions(table: Table) -> list[str]:
     """Return the limits that are written out in rows labelled 소득 or 자산."""
     return [
-        paragraph.text
+        text
         for *label_cells, text_cell in filter(None, map(list_distinct_cells, table.rows))
         if any(re.search("소득|자산|기준", cell.compact_text) for cell in label_cells)
-        for paragraph in text_cell.paragraphs
-        if LIMIT_PATTERN.search(paragraph.compact_text)
+        for text in read_limits(text_cell)
     ]
 
 

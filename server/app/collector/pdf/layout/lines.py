@@ -38,7 +38,9 @@ def build_lines(characters: Sequence[Character], page_number: int) -> list[TextL
     for cluster in cluster_objects(list(characters), attrgetter("baseline"), BASELINE_TOLERANCE):
         ordered = sorted(cluster, key=attrgetter("left"))
         visible = [character for character in ordered if not character.text.isspace()]
-        if text := normalize_text(concatenate_characters(ordered)):
+        text = normalize_text(concatenate_characters(ordered))
+        # A raised footnote mark has a baseline of its own, but is not a line.
+        if text.strip("*＊ "):
             lines.append(
                 TextLine(
                     text=text,

@@ -17,6 +17,7 @@ MARKER_PATTERN = re.compile(
     r"|[가나다라마바사아자차카타파하][.)](?= \S)|[Ⅰ-Ⅻ]\.?"
 )
 NOTE_MARKERS = ("※", "*", "＊", "☞")
+CAPTION_START_PATTERN = re.compile(r"《|<표 ?\d+> ?[^”]*$|[(\[]단위")
 # A line that ends before this fraction of the available width was not wrapped.
 MIN_WRAPPED_WIDTH_RATIO = 0.8
 MAX_LINE_SPACING_RATIO = 2.2
@@ -56,13 +57,17 @@ def is_continuation(group: list[TextLine], line: TextLine, min_wrapped_right: fl
         return True
     if MARKER_PATTERN.match(line.text):
         return previous.right >= min_wrapped_right and continues_item_references(group, line)
+    if CAPTION_START_PATTERN.match(line.text):
+        return False
     if line.baseline - previous.baseline > line.height * MAX_LINE_SPACING_RATIO:
         return False
     is_indented = line.left > group[0].left + line.height / 2
     if previous.text.endswith("다.") and not is_indented:
         return False
     text = join_wrapped_lines(group)
-    is_unfinished = text.count("(") > text.count(")") or text.endswith((",", " 및", " 또는"))
+    is_unfinished = text.count("(") > text.count(")") or text.endswith(
+        (",", " 및", " 또는", "의 요건")
+    )
     return is_unfinished or previous.right >= min_wrapped_right
 
 

@@ -1,6 +1,6 @@
 """Finds ruled tables and resolves their merged cells into a rectangular grid."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from functools import cached_property
 from typing import Any, Literal
 
@@ -20,6 +20,8 @@ RULE_TOLERANCE = 2
 # Covers the gap of a double rule, which often separates a header from the body.
 ROW_TOLERANCE = 4
 MIN_RULE_LENGTH = 5
+# The room that a full line leaves in its cell, in line heights: the padding and part of a glyph.
+FULL_LINE_SLACK_RATIO = 1.5
 
 Edge = dict[str, Any]
 
@@ -44,6 +46,19 @@ class Cell:
     def spaced_text(self) -> str:
         """Keeps the numbers or words of different lines apart."""
         return " ".join(line.text for line in self.lines)
+
+    @cached_property
+    def label_text(self) -> str:
+        """Authors break short labels between words by hand, so only a full line can end in one."""
+        if all(len(line.text) == 1 for line in self.lines):
+            return self.compact_text
+        width = self.box.right - self.box.left
+        return join_wrapped_lines(
+            replace(line, has_trailing_space=True)
+            if line.right - line.left + line.height * FULL_LINE_SLACK_RATIO < width
+            else line
+            for line in self.lines
+        )
 
     @cached_property
     def compact_text(self) -> str:

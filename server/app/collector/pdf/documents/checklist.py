@@ -5,29 +5,34 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
 from app.announcements.content import RequiredDocument
-from app.collector.pdf.document_names import read_document_names
+from app.announcements.unit_matching import APPLICANT_GROUP_PATTERN
+from app.collector.pdf.documents.names import read_document_names
+from app.collector.pdf.documents.notes import join_notes, read_remarks, read_target
 from app.collector.pdf.layout.blocks import Block
 from app.collector.pdf.layout.paragraphs import Paragraph
 from app.collector.pdf.layout.tables import Cell, Table, has_same_columns, list_distinct_cells
-from app.collector.pdf.sentences import remove_parentheses, simplify_sentence
-from app.text import remove_whitespace
+from app.collector.pdf.sentences import remove_parentheses
 
-MAX_NOTE_LENGTH = 100
-MAX_TARGET_LENGTH = 40
+MAX_HEADER_LENGTH = 40
 MAX_CAPTION_LENGTH = 60
 
 NAME_HEADER_PATTERN = re.compile(r"(?:제출|구비|해당|신청|필요|증빙|증빙제출)서류명?|서류명")
 NOTE_HEADER_PATTERN = re.compile(r"비고|내용|유의사항|발급방법")
 TARGET_HEADER_PATTERN = re.compile(r"대상|계층|자격|항목|배점|종사자")
 # Documents for signing the contract, and proof of identity at the counter.
-OTHER_PURPOSE_PATTERN = re.compile(r"직접신청|대리신청|대리인|계약시")
+OTHER_PURPOSE_PATTERN = re.compile(r"직접신청|본인신청|대리신청|대리인|계약시")
 CONDITIONAL_CAPTION_PATTERN = re.compile(
     r"추가|해당|보완|기타|입증|배점|증명서|확인서류|대상자|계층|순위"
 )
 COMMON_CAPTION_PATTERN = re.compile(r"공통|기본|필수서류")
 CONDITIONAL_MARK_PATTERN = re.compile(r"해당자|해당시|해당하는자만|선택(?:사항|\W|$)|^추가")
 CONDITIONAL_NOTE_PATTERN = re.compile(
-    r"해당자만|경우(?:에만|에한)|한해|한하여제출|추가제출|희망하는자|^[^,]*경우(?:\(.*\))?$|경우.*제출$|현장방문"
+    r"해당자(?!격)|경우(?:에만|에한)|한해|한하여제출|추가제출|희망하는자|경우(?:\(.*\))?$|경우.*제출$|현장방문|^\(제출대상\)(?!.*(?:전체|전원))"
+)
+CONDITIONAL_NAME_PATTERN = re.compile(r"^(?:임신|입양|외국인|장애인)")
+NAME_VARIATION_PATTERN = re.compile(r"\W|및|표(?= ?[등초]본)|^(?:공급)?신청자의|(?<=자)의 ")
+APPLICANT_LABEL_PATTERN = re.compile(
+    rf"{APPLICANT_GROUP_PATTERN.pattern}|^대상자$|다자녀|노부모|생애최초|신생아"
 )
 MANDATORY_MARK_PATTERN = re.compile(r"^\W?필수|모든신청자")
 
@@ -46,14 +51,9 @@ def extract_required_documents(blocks: Sequence[Block]) -> list[RequiredDocument
     """Return each document once, with those that every applicant submits first."""
     documents_by_name: dict[str, RequiredDocument] = {}
     for document in sorted(read_documents(blocks), key=lambda document: document.is_conditional):
-        key = re.sub(r"\W|표(?=[등초]본)", "", document.name)
+        key = NAME_VARIATION_PATTERN.sub("", remove_parentheses(document.name))
         first = documents_by_name.setdefault(key, document)
-        if (
-            first.is_conditional
-            and first.note
-            and document.note
-            and document.note not in first.note
-        ):
+        if first.is_conditional:
             first.note = join_notes([first.note, document.note])
     return list(documents_by_name.values())
 
@@ -96,7 +96,7 @@ def read_header(table: Table) -> DocumentColumns | None:
         ),
         None,
     )
-    if name_cell is None or max(map(len, labels)) > MAX_TARGET_LENGTH:
+    if name_cell is None or max(map(len, labels)) > MAX_HEADER_LENGTH:
         return None
     name_index = max(index for index, cell in enumerate(table.rows[0]) if cell is name_cell)
     header_rows = [row for row in table.rows if row[name_index] is name_cell]
@@ -118,7 +118,7 @@ def read_header(table: Table) -> DocumentColumns | None:
 def read_row(
     row: list[Cell], columns: DocumentColumns, is_conditional_table: bool
 ) -> list[RequiredDocument]:
-    if OTHER_PURPOSE_PATTERN.search(row[0].compact_text):
+    if any(OTHER_PURPOSE_PATTERN.search(cell.compact_text) for cell in row[: columns.name_index]):
         return []
     cells = list_distinct_cells(row[: columns.name_index + 1])
     note_cells = [] if columns.note_index is None else [row[columns.note_index]]
@@ -137,7 +137,7 @@ def read_row(
             note=join_notes([qualifier or target, *remarks])
             if is_conditional
             else join_notes(remarks[:1]),
-            is_conditional=is_conditional,
+            is_conditional=is_conditional or bool(CONDITIONAL_NAME_PATTERN.search(name)),
             pdf_page_number=name_cell.page_number,
         )
         for name, qualifier in read_document_names(name_cell)
@@ -152,40 +152,14 @@ def is_conditional_row(
     labels = [cell.compact_text for cell in row if cell is not note_cell]
     if is_conditional_table or (columns.has_targets and not labels[0].startswith("공통")):
         return True
+    group_cells = [
+        cell for cell in row[: columns.name_index] if cell is not row[columns.name_index]
+    ]
+    if any(APPLICANT_LABEL_PATTERN.search(cell.compact_text) for cell in group_cells):
+        return True
     if columns.mandatory_index is not None:
         return not row[columns.mandatory_index].text
     if any(map(CONDITIONAL_MARK_PATTERN.search, labels)):
         return True
     is_mandatory = any(map(MANDATORY_MARK_PATTERN.search, [*labels, first_remark]))
     return not is_mandatory and bool(CONDITIONAL_NOTE_PATTERN.search(first_remark))
-
-
-def read_remarks(cell: Cell) -> list[str]:
-    texts = [
-        paragraph.text.strip("<>")
-        for paragraph in cell.paragraphs
-        if paragraph is cell.paragraphs[0] or paragraph.marker in ("•", "·")
-    ]
-    sentences = [simplify_sentence(text, MAX_NOTE_LENGTH) for text in texts]
-    return [text for text in sentences if text and not re.search("아래|다음|해당자만", text)]
-
-
-def read_target(label_cells: list[Cell]) -> str | None:
-    """Return the applicants to whom a row applies, from its most specific label."""
-    for cell in reversed(label_cells):
-        if not re.match(r"해당자|공통|추가|기타|\W*\d*$", remove_whitespace(cell.text)):
-            is_vertical = all(len(line.text) == 1 for line in cell.lines)
-            is_label = len(cell.text) <= MAX_TARGET_LENGTH / 2 and not is_vertical
-            text = cell.spaced_text if is_label else cell.paragraphs[0].text
-            return simplify_sentence(text, MAX_TARGET_LENGTH)
-    return None
-
-
-def join_notes(notes: Sequence[str | None]) -> str | None:
-    """Join as many notes as fit. A final `등` tells the applicant that the PDF lists more."""
-    joined = ""
-    for note in filter(None, notes):
-        if joined and (joined.endswith(" 등") or len(joined) + len(note) > MAX_NOTE_LENGTH):
-            return f"{joined.removesuffix(' 등').rstrip('.')} 등"
-        joined = f"{joined} / {note}" if joined else note
-    return joined or None
