@@ -1,0 +1,53 @@
+import {getCards, openTab} from './support/app';
+import {expect, test} from './support/fixtures';
+import {expectRegistration, setInitialPermission} from './support/push';
+
+async function clickButton(page, name) {
+  await page.getByRole('button', {name}).click();
+}
+
+test('acceptance 1: the first launch shows the disclaimer, and skipping loads the list with alerts off', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await expect(page.getByText('This is not an official app')).toBeVisible();
+
+  await clickButton(page, 'Skip');
+
+  await expect(getCards(page).first()).toBeVisible();
+  await openTab(page, 'Settings');
+  await expect(page.getByRole('switch', {name: /^Alerts/})).not.toBeChecked();
+});
+
+test('acceptance 10: denying permission shows the blocked notice with alerts off', async ({
+  page,
+}) => {
+  await setInitialPermission(page, 'denied');
+  await page.goto('/');
+
+  await clickButton(page, 'Get started');
+  await clickButton(page, 'All regions · Next');
+  await clickButton(page, 'All types · Next');
+  await clickButton(page, 'Turn on alerts');
+
+  await openTab(page, 'Settings');
+  await expect(
+    page.getByText('Notifications blocked – open system settings.'),
+  ).toBeVisible();
+  await expect(page.getByRole('switch', {name: /^Alerts/})).not.toBeChecked();
+});
+
+test('registers the picks with the server', async ({page}) => {
+  await page.goto('/');
+  await clickButton(page, 'Get started');
+  await page.getByRole('checkbox', {name: 'Hanam'}).click();
+  await clickButton(page, '1 selected · Next');
+  await page.getByRole('checkbox', {name: 'Presale'}).click();
+  await clickButton(page, '1 selected · Next');
+
+  await expectRegistration(
+    page,
+    {enabled: true, regions: ['41450'], supplyTypes: ['presale']},
+    () => clickButton(page, 'Turn on alerts'),
+  );
+});

@@ -1,5 +1,0 @@
-import type {PushService} from '../PushService';
-
-export function createPushService(): PushService {
-  return {};
-}
