@@ -1,1 +1,61 @@
-export const guide = {};
+export const guide = {
+  searchPlaceholder: '궁금한 내용을 검색하세요',
+  resultCount: '검색 결과 {{count}}건',
+  noResults: {
+    title: '검색 결과가 없어요',
+    description: '‘소득’, ‘자동차’처럼 짧은 단어로 찾아보세요.',
+    showAll: '전체 질문 보기',
+  },
+  topics: {
+    income: '소득',
+    assets: '자산',
+    homeownership: '무주택',
+    process: '절차',
+  },
+  introduction: {
+    title: '공공임대, 처음이신가요?',
+    description: '공고 확인에서 입주까지 차근차근 알려드려요.',
+    openProcess: '청약 순서 보기',
+  },
+  moreHelp: '더 궁금하다면',
+  call: '전화 상담 {{phoneNumber}}',
+  callFailed: '이 기기에서는 전화를 걸 수 없어요',
+  disclaimer:
+    '{{date}} 기준의 일반적인 안내예요. 공고문과 다르면 공고문이 우선해요.',
+  glossary: {
+    title: '용어 사전',
+    description: '공고문의 낯선 말 풀이',
+  },
+  process: {
+    title: '청약 순서',
+    headline: '공고에서 입주까지,\n이렇게 진행돼요',
+  },
+  limits: {
+    title: '우리 집 소득·자산 기준',
+    description: '가구원 수로 찾아보기',
+    householdSizeHint: '본인과 태아를 포함한 가구원 수',
+    householdSize: '{{count}}인 가구',
+    decreaseSize: '가구원 수 줄이기',
+    increaseSize: '가구원 수 늘리기',
+    childCount: '출산 가산 자녀',
+    childCounts: {none: '해당 없음', one: '1명', twoOrMore: '2명 이상'},
+    disclaimer: '참고용 기준이에요. 공고문과 다르면 공고문이 우선해요.',
+    income: '세전 월소득',
+    dualIncome: '맞벌이 월소득',
+    incomeBasis: '{{tableName}}의 {{percent}}%',
+    totalAssets: '총자산',
+    realEstate: '부동산',
+    car: '자동차',
+    maximum: '{{amount}} 이하',
+    carProhibited: '소유할 수 없어요',
+    carInAssets: '총자산에 포함해요',
+    applicableSizes: '{{min}}~{{max}}인 가구를 고르면 기준을 볼 수 있어요.',
+    noPrograms: {
+      title: '이 유형은 공고마다 기준이 달라요',
+      description:
+        '{{supplyType}} 공고의 신청 자격은 공고문에서 확인해 주세요.',
+    },
+    sources: '적용일과 출처',
+    effectiveFrom: '{{date}} 공고부터 적용',
+  },
+};

@@ -1,0 +1,25 @@
+import {enterGuideSearch, openLimits} from './scenes/guide';
+import {failApiRequests} from './support/app';
+import {expect, test} from './support/fixtures';
+
+test('finds and opens an answer without the server', async ({page, t}) => {
+  await failApiRequests(page, '/');
+  await enterGuideSearch(page, t, 'parent 60');
+
+  await page.getByRole('button', {name: /parent aged 60/}).click();
+
+  await expect(page.getByText('Not for public rentals.')).toBeVisible();
+});
+
+test('shows the published limits for a dual-income couple', async ({
+  page,
+  t,
+}) => {
+  await openLimits(page, t);
+
+  await page.getByLabel('Increase household size').click();
+
+  await expect(page.getByTestId('program-happy_newlywed')).toContainText(
+    'Up to 762만 6,151원',
+  );
+});
