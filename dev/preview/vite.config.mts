@@ -63,7 +63,11 @@ export default defineConfig(({mode}) => ({
     emptyOutDir: true,
     // The preview is only served over loopback, so its chunk size has no cost.
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: {moduleTypes, checks: {pluginTimings: false}},
+    // Libraries have "use client" directives, which only apply to server components.
+    rolldownOptions: {
+      moduleTypes,
+      checks: {pluginTimings: false, moduleLevelDirective: false},
+    },
   },
   server: {host: '127.0.0.1', strictPort: true},
   clearScreen: false,
