@@ -1,4 +1,8 @@
+import type {PdfRenderer} from './PdfRenderer';
+import type {PdfStorage} from './PdfStorage';
 import type {PushService} from './PushService';
+import type {ReminderScheduler} from './ReminderScheduler';
+import type {ShareService} from './ShareService';
 
 /** The device capabilities that an entry point passes to `App`. */
 export interface Adapters {
@@ -7,4 +11,8 @@ export interface Adapters {
   /** A BCP 47 tag, such as `ko-KR`. */
   deviceLocale: string;
   pushService: PushService;
+  reminderScheduler: ReminderScheduler;
+  pdfStorage: PdfStorage;
+  PdfRenderer: PdfRenderer;
+  shareService: ShareService;
 }

@@ -1,0 +1,16 @@
+export interface ReminderNotification {
+  id: string;
+  announcementId: string;
+  /** Milliseconds since the epoch. It must be in the future. */
+  triggerAt: number;
+  title: string;
+  body: string;
+}
+
+/** Local notifications. `PushService.onOpen` reports their taps. */
+export interface ReminderScheduler {
+  getScheduledIds(): Promise<string[]>;
+  /** Replaces a pending notification with the same id. */
+  scheduleReminder(notification: ReminderNotification): Promise<void>;
+  cancelReminder(id: string): Promise<void>;
+}
