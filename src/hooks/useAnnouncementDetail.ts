@@ -13,11 +13,9 @@ import type {
   Announcement,
   AnnouncementDetail,
 } from '../types/announcement.types';
-import {selectNewest} from '../utils/announcementVersions';
+import {applySummary, selectNewest} from '../utils/announcementVersions';
+import {readAnnouncementId} from '../utils/readAnnouncementId';
 import {useIsOffline} from './useIsOffline';
-
-// An id arrives in a notification's payload. One such as ".." would change the request's path.
-const ANNOUNCEMENT_ID_PATTERN = /^[\w-]{1,100}$/;
 
 export type DetailFailure = 'notFound' | 'unreachable';
 
@@ -36,7 +34,7 @@ async function loadDetail(
   announcementId: string,
   getCurrentTime: () => number,
 ): Promise<DetailFailure | null> {
-  if (!ANNOUNCEMENT_ID_PATTERN.test(announcementId)) {
+  if (readAnnouncementId({announcementId}) === null) {
     return 'notFound';
   }
   try {
@@ -85,7 +83,8 @@ export function useAnnouncementDetail(
     bookmark?.announcement,
   ]);
   const detail = useMemo(
-    () => (cached ? {...cached.detail, ...announcement} : null),
+    () =>
+      cached && announcement ? applySummary(cached.detail, announcement) : null,
     [cached, announcement],
   );
   const fetchedAt = cached?.fetchedAt ?? null;

@@ -28,15 +28,16 @@ export function findBookmark(
   return bookmarks.find(({announcement}) => announcement.id === announcementId);
 }
 
+/** `detail` can be older than `announcement`, which marks the schedule as outdated. */
 export function createBookmark(
-  source: Announcement | AnnouncementDetail,
+  announcement: Announcement,
+  detail: AnnouncementDetail | undefined,
 ): Bookmark {
   return {
-    announcement: toSummary(source),
-    schedule:
-      'scheduleSteps' in source
-        ? {steps: source.scheduleSteps, updatedAt: source.updatedAt}
-        : null,
+    announcement: toSummary(announcement),
+    schedule: detail
+      ? {steps: detail.scheduleSteps, updatedAt: detail.updatedAt}
+      : null,
   };
 }
 
@@ -57,14 +58,11 @@ export function removeBookmark(announcementId: string): void {
   useBookmarkStore.setState({bookmarks: excludeBookmark(announcementId)});
 }
 
-/** Copies `source` into its bookmark, unless there is none or the bookmark is newer. */
-export function updateBookmark(
-  source: Announcement | AnnouncementDetail,
-): void {
-  const current = findBookmark(useBookmarkStore.getState(), source.id);
-  if (current && !isNewer(current.announcement, source)) {
-    const {announcement, schedule} = createBookmark(source);
-    saveBookmark({announcement, schedule: schedule ?? current.schedule});
+/** Copies `detail` into its bookmark, unless there is none or the bookmark is newer. */
+export function updateBookmark(detail: AnnouncementDetail): void {
+  const current = findBookmark(useBookmarkStore.getState(), detail.id);
+  if (current && !isNewer(current.announcement, detail)) {
+    saveBookmark(createBookmark(detail, detail));
   }
 }
 

@@ -12,6 +12,13 @@ const CONTENT_FIELDS = [
   'requiredDocuments',
 ] as const;
 
+const WINDOW_FIELDS = [
+  'applyStart',
+  'applyStartTime',
+  'applyEnd',
+  'applyEndTime',
+] as const;
+
 export function isNewer(candidate: Versioned, reference: Versioned): boolean {
   return Date.parse(candidate.updatedAt) > Date.parse(reference.updatedAt);
 }
@@ -32,4 +39,19 @@ export function toSummary(announcement: Announcement): Announcement {
   const summary: Announcement & Partial<AnnouncementDetail> = {...announcement};
   CONTENT_FIELDS.forEach(field => delete summary[field]);
   return summary;
+}
+
+/** Overlays a newer summary. If its window has moved, the outdated schedule is dropped. */
+export function applySummary(
+  detail: AnnouncementDetail,
+  summary: Announcement,
+): AnnouncementDetail {
+  const hasSameWindow = WINDOW_FIELDS.every(
+    field => detail[field] === summary[field],
+  );
+  return {
+    ...detail,
+    ...toSummary(summary),
+    scheduleSteps: hasSameWindow ? detail.scheduleSteps : [],
+  };
 }

@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import type {Announcement} from '../../types/announcement.types';
+import {openWebLink} from '../../utils/openWebLink';
+import {BookmarkButton} from '../bookmarks/BookmarkButton';
+import {Button} from '../ui/Button';
+
+export function DetailFooter({announcement}: {announcement: Announcement}) {
+  const {t} = useTranslation();
+  return (
+    <>
+      <BookmarkButton announcement={announcement} />
+      <Button
+        label={t('detail.apply')}
+        trailingIcon="open-in-new"
+        onPress={() => openWebLink(announcement.sourceUrl)}
+        className="flex-1"
+      />
+    </>
+  );
+}

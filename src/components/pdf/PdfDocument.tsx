@@ -1,0 +1,80 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useAdapters} from '../../adapters/AdaptersContext';
+import {
+  MAX_PDF_ZOOM,
+  MIN_PDF_ZOOM,
+  type PdfRendererProps,
+} from '../../adapters/PdfRenderer';
+import {AppText} from '../ui/AppText';
+import {IconButton} from '../ui/IconButton';
+
+const ZOOM_STEP = 0.5;
+
+type PdfDocumentProps = Pick<
+  PdfRendererProps,
+  'fileUri' | 'initialPageNumber' | 'onError'
+>;
+
+interface PageIndicatorProps {
+  pageNumber: number;
+  pageCount: number;
+}
+
+function PageIndicator({pageNumber, pageCount}: PageIndicatorProps) {
+  const {t} = useTranslation();
+  return (
+    <View
+      accessible
+      role="status"
+      aria-label={t('pdf.pageLabel', {pageNumber, pageCount})}
+      className="absolute bottom-4 left-5 min-h-10 justify-center rounded-full bg-primary px-4 py-1">
+      <AppText
+        variant="label"
+        tone="on-primary">{`${pageNumber} / ${pageCount}`}</AppText>
+    </View>
+  );
+}
+
+/** The pages, under a page indicator and zoom buttons for users who cannot pinch. */
+export function PdfDocument(props: PdfDocumentProps) {
+  const {t} = useTranslation();
+  const {PdfRenderer} = useAdapters();
+  const [pageCount, setPageCount] = useState<number | null>(null);
+  const [pageNumber, setPageNumber] = useState(props.initialPageNumber);
+  const [zoom, setZoom] = useState(MIN_PDF_ZOOM);
+
+  return (
+    <View className="flex-1 bg-surface-muted">
+      <PdfRenderer
+        {...props}
+        zoom={zoom}
+        onLoad={setPageCount}
+        onPageChange={setPageNumber}
+      />
+      {pageCount !== null && (
+        <>
+          <PageIndicator
+            pageNumber={Math.min(pageNumber, pageCount)}
+            pageCount={pageCount}
+          />
+          <View className="absolute bottom-4 right-5 flex-row gap-2">
+            <IconButton
+              variant="primary"
+              icon="minus"
+              label={t('pdf.zoomOut')}
+              onPress={() => setZoom(Math.max(zoom - ZOOM_STEP, MIN_PDF_ZOOM))}
+            />
+            <IconButton
+              variant="primary"
+              icon="plus"
+              label={t('pdf.zoomIn')}
+              onPress={() => setZoom(Math.min(zoom + ZOOM_STEP, MAX_PDF_ZOOM))}
+            />
+          </View>
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo, View} from 'react-native';
+import {useAdapters} from '../../adapters/AdaptersContext';
+import {markPdfSaved} from '../../stores/pdf.store';
+import type {Announcement} from '../../types/announcement.types';
+import type {PdfFile} from '../../types/pdf.types';
+import {shareAnnouncementPdf} from '../../utils/shareAnnouncement';
+import {AppText} from '../ui/AppText';
+import {Button} from '../ui/Button';
+import {Icon} from '../ui/Icon';
+import {IconButton} from '../ui/IconButton';
+
+interface PdfFooterProps {
+  announcement: Announcement;
+  file: PdfFile;
+  isSaved: boolean;
+}
+
+function SavedIndicator() {
+  const {t} = useTranslation();
+  return (
+    <View className="min-h-[54px] flex-1 flex-row items-center justify-center gap-2 rounded-full bg-success-fill px-4 py-2">
+      <Icon name="check-circle" size={20} color="success" />
+      <AppText variant="label" tone="success" className="shrink">
+        {t('pdf.saved')}
+      </AppText>
+    </View>
+  );
+}
+
+export function PdfFooter({announcement, file, isSaved}: PdfFooterProps) {
+  const {t} = useTranslation();
+  const {pdfStorage, shareService} = useAdapters();
+
+  function handleShare() {
+    shareAnnouncementPdf(
+      shareService,
+      announcement,
+      pdfStorage.getFileUri(file.path),
+    );
+  }
+
+  function handleDownload() {
+    markPdfSaved(file);
+    AccessibilityInfo.announceForAccessibility(t('pdf.saved'));
+  }
+
+  return (
+    <>
+      <IconButton
+        variant="outline"
+        icon="share-variant-outline"
+        label={t('detail.share')}
+        onPress={handleShare}
+      />
+      {isSaved ? (
+        <SavedIndicator />
+      ) : (
+        <Button
+          leadingIcon="download"
+          label={t('pdf.download')}
+          onPress={handleDownload}
+          className="flex-1"
+        />
+      )}
+    </>
+  );
+}

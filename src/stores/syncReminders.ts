@@ -1,0 +1,25 @@
+import {t} from 'i18next';
+import type {ReminderScheduler} from '../adapters/ReminderScheduler';
+import {createSerialTask} from '../utils/createSerialTask';
+import {scheduleReminders} from '../utils/scheduleReminders';
+import {showToast} from '../utils/showToast';
+import {useBookmarkStore} from './bookmark.store';
+import {usePrefsStore} from './prefs.store';
+
+/** Applies the current bookmarks, switch and permission. A failure shows a toast. */
+export const syncReminders = createSerialTask(
+  async (scheduler: ReminderScheduler, getCurrentTime: () => number) => {
+    const {bookmarks, areRemindersEnabled} = useBookmarkStore.getState();
+    const {permission} = usePrefsStore.getState();
+    const isActive = areRemindersEnabled && permission === 'granted';
+    try {
+      await scheduleReminders(
+        scheduler,
+        isActive ? bookmarks : [],
+        getCurrentTime,
+      );
+    } catch {
+      showToast({message: t('reminders.schedulingFailed')});
+    }
+  },
+);
