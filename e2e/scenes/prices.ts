@@ -1,3 +1,152 @@
+import {expect} from '@playwright/test';
+import {
+  failApiRequests,
+  replaceApiResponse,
+  setAirplaneMode,
+  stallApiRequests,
+} from '../support/app';
+import {
+  getComplexRows,
+  openNearbyPrices,
+  openPicker,
+  openPrices,
+  selectPreviousMonth,
+} from '../support/prices';
 import type {Scene} from '../support/scene.types';
 
-export const pricesScenes: Scene[] = [];
+const YEONCHEON = '41800';
+
+async function openComplexList(page, t) {
+  await openPrices(page, t);
+  await expect(getComplexRows(page).first()).toBeVisible();
+}
+
+async function openComplex(page, t) {
+  await openPrices(page, t);
+  await selectPreviousMonth(page, t);
+  await getComplexRows(page).first().click();
+}
+
+async function expectHeading(page, name) {
+  await expect(page.getByRole('heading', {name})).toBeVisible();
+}
+
+export const pricesScenes: Scene[] = [
+  {name: 'prices', open: openComplexList, isFullLength: true},
+  {
+    name: 'prices-city-sheet',
+    async open(page, t) {
+      await openComplexList(page, t);
+      await openPicker(page, t, 'districtPicker');
+    },
+  },
+  {
+    name: 'prices-district-sheet',
+    async open(page, t) {
+      await openComplexList(page, t);
+      await openPicker(page, t, 'districtPicker');
+      await page
+        .getByRole('dialog')
+        .getByRole('radio', {checked: true})
+        .click();
+    },
+  },
+  {
+    name: 'prices-month-sheet',
+    async open(page, t) {
+      await openComplexList(page, t);
+      await openPicker(page, t, 'monthPicker');
+    },
+  },
+  {
+    name: 'prices-no-transactions',
+    isFullLength: true,
+    async open(page, t) {
+      await openPrices(page, t, YEONCHEON);
+      await expectHeading(page, t('prices.noTransactions.title'));
+    },
+  },
+  {
+    name: 'prices-no-matches',
+    isFullLength: true,
+    async open(page, t) {
+      await openComplexList(page, t);
+      await page.getByRole('searchbox').fill('없는 단지');
+      await expectHeading(page, t('prices.noMatches.title'));
+    },
+  },
+  {
+    name: 'prices-loading',
+    async open(page, t) {
+      await stallApiRequests(page, '/prices');
+      await openPrices(page, t);
+      await expect(page.getByRole('progressbar')).toBeVisible();
+    },
+  },
+  {
+    name: 'prices-error',
+    isFullLength: true,
+    async open(page, t) {
+      await failApiRequests(page, '/prices');
+      await openPrices(page, t);
+      await expectHeading(page, t('prices.unavailable.title'));
+    },
+  },
+  {
+    name: 'prices-offline',
+    async open(page, t) {
+      await openComplexList(page, t);
+      await setAirplaneMode(page, true);
+      await expect(
+        page.getByText(t('common.offline', {time: ''})).last(),
+      ).toBeVisible();
+    },
+  },
+  {
+    name: 'prices-nearby',
+    open: (page, t) => openNearbyPrices(page, t, 'gh-9101'),
+  },
+  {
+    name: 'prices-nearby-districts',
+    open: (page, t) => openNearbyPrices(page, t, 'gh-9107'),
+  },
+  {
+    name: 'prices-nearby-province',
+    open: (page, t) => openNearbyPrices(page, t, 'gh-9112'),
+  },
+  {
+    name: 'prices-complex',
+    isFullLength: true,
+    async open(page, t) {
+      await openComplex(page, t);
+      await expectHeading(page, t('prices.complex.history'));
+    },
+  },
+  {
+    name: 'prices-complex-loading',
+    async open(page, t) {
+      await stallApiRequests(page, '/prices/history');
+      await openComplex(page, t);
+      await expect(page.getByRole('progressbar')).toBeVisible();
+    },
+  },
+  {
+    name: 'prices-complex-empty',
+    async open(page, t) {
+      await replaceApiResponse(page, '/prices/history', {
+        items: [],
+        unavailableMonths: [],
+      });
+      await openComplex(page, t);
+      await expectHeading(page, t('prices.complex.noHistory'));
+    },
+  },
+  {
+    name: 'prices-complex-error',
+    async open(page, t) {
+      await failApiRequests(page, '/prices/history');
+      await openComplex(page, t);
+      await expectHeading(page, t('prices.unavailable.title'));
+    },
+  },
+];

@@ -1,0 +1,50 @@
+import {expect, type Page} from '@playwright/test';
+import type {TFunction} from 'i18next';
+import {getCards, openOnboardedApp, openTab} from './app';
+import {API_URL} from './urls';
+
+export function getComplexRows(page: Page) {
+  return page.getByTestId('complex-row').filter({visible: true});
+}
+
+export async function openPrices(
+  page: Page,
+  t: TFunction,
+  regionCode = '41110',
+) {
+  await openOnboardedApp(page, {regions: [regionCode]});
+  await openTab(page, t('common.tabs.Prices'));
+}
+
+export async function openPicker(
+  page: Page,
+  t: TFunction,
+  picker: 'districtPicker' | 'monthPicker',
+) {
+  const name = t(`prices.${picker}.button`, {selection: ''});
+  await page.getByRole('button', {name}).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+}
+
+/** The previous month is complete, so its transactions do not depend on today's date. */
+export async function selectPreviousMonth(page: Page, t: TFunction) {
+  await openPicker(page, t, 'monthPicker');
+  await page.getByRole('dialog').getByRole('radio').nth(1).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+export async function openNearbyPrices(
+  page: Page,
+  t: TFunction,
+  announcementId: string,
+) {
+  const response = await page.request.get(
+    `${API_URL}/announcements/${announcementId}`,
+  );
+  const {title} = await response.json();
+  await openOnboardedApp(page);
+  await page.getByRole('searchbox').fill(title);
+  await getCards(page).filter({hasText: title}).click();
+  await page.getByRole('button', {name: t('detail.nearbyPrices')}).click();
+  await expect(getComplexRows(page).first()).toBeVisible();
+}

@@ -1,0 +1,75 @@
+import {useTranslation} from 'react-i18next';
+import type {
+  AnnouncementDetail,
+  SupplyUnit,
+} from '../../types/announcement.types';
+import {formatArea, formatKrw} from '../../utils/formatNumber';
+import {findComparisonUnit} from '../../utils/nearbyPrices';
+import {AppText} from '../ui/AppText';
+import {Card} from '../ui/Card';
+
+const AMOUNT_FIELDS = ['salePriceKrw', 'depositKrw', 'monthlyRentKrw'] as const;
+
+interface ComparisonCardProps {
+  title: string;
+  /** Null until the announcement's supply rows are loaded. */
+  detail: AnnouncementDetail | null;
+  hasFailed: boolean;
+  districtCode: string;
+}
+
+function UnitTerms({unit}: {unit: SupplyUnit}) {
+  const {t} = useTranslation();
+  const {complexName, unitType, category, exclusiveAreaM2} = unit;
+  const suffix = unit.isMinimumAmount ? '~' : '';
+  const amounts = AMOUNT_FIELDS.flatMap(field =>
+    unit[field] === null
+      ? []
+      : t(`prices.comparison.amounts.${field}`, {
+          amount: formatKrw(unit[field]) + suffix,
+        }),
+  );
+  const area = exclusiveAreaM2 === null ? null : formatArea(exclusiveAreaM2);
+  const description = [complexName, unitType, category, area]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <>
+      <AppText variant="section" tone="on-featured">
+        {amounts.join(' · ') || t('announcements.seeAnnouncement')}
+      </AppText>
+      {description !== '' && (
+        <AppText variant="caption" tone="on-featured-muted">
+          {description}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+export function ComparisonCard({
+  title,
+  detail,
+  hasFailed,
+  districtCode,
+}: ComparisonCardProps) {
+  const {t} = useTranslation();
+  const unit = detail && findComparisonUnit(detail, districtCode);
+  const requestStatus = t(
+    hasFailed ? 'prices.comparison.unavailable' : 'common.loading',
+  );
+  return (
+    <Card accessible variant="featured" className="gap-0.5">
+      <AppText variant="caption" tone="on-featured-muted" numberOfLines={2}>
+        {t('prices.comparison.caption')} · {title}
+      </AppText>
+      {unit ? (
+        <UnitTerms unit={unit} />
+      ) : (
+        <AppText variant="cardTitle" tone="on-featured">
+          {detail ? t('prices.comparison.noAmounts') : requestStatus}
+        </AppText>
+      )}
+    </Card>
+  );
+}

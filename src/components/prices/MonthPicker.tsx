@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useToday} from '../../hooks/useClock';
+import {formatDate} from '../../utils/formatDate';
+import {listPriceMonths} from '../../utils/priceMonths';
+import {Chip} from '../ui/Chip';
+import {Sheet} from '../ui/Sheet';
+
+interface MonthGridProps {
+  selectedMonth: string;
+  onChange: (month: string) => void;
+}
+
+interface MonthPickerProps extends MonthGridProps {
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
+}
+
+function MonthGrid({selectedMonth, onChange}: MonthGridProps) {
+  return (
+    <View className="-m-1 flex-row flex-wrap">
+      {listPriceMonths(useToday()).map(month => (
+        <View key={month} className="min-w-[33%] max-w-full grow p-1">
+          <Chip
+            isCompact
+            role="radio"
+            label={formatDate(month, 'yearMonth')}
+            isSelected={month === selectedMonth}
+            onPress={() => onChange(month)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function MonthPicker({
+  selectedMonth,
+  onChange,
+  isOpen,
+  onOpenChange,
+}: MonthPickerProps) {
+  const {t} = useTranslation();
+  const selection = formatDate(selectedMonth, 'yearMonth');
+
+  function selectMonth(month: string) {
+    onOpenChange(false);
+    onChange(month);
+  }
+
+  return (
+    <>
+      <Chip
+        role="button"
+        label={selection}
+        accessibilityLabel={t('prices.monthPicker.button', {selection})}
+        trailingIcon="chevron-down"
+        onPress={() => onOpenChange(true)}
+      />
+      <Sheet
+        isOpen={isOpen}
+        onClose={() => onOpenChange(false)}
+        title={t('prices.monthPicker.title')}>
+        <MonthGrid selectedMonth={selectedMonth} onChange={selectMonth} />
+      </Sheet>
+    </>
+  );
+}

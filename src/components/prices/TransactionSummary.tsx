@@ -1,0 +1,61 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {Transaction} from '../../types/price.types';
+import {formatKrw} from '../../utils/formatNumber';
+import {formatAreaAndFloor} from '../../utils/formatTransaction';
+import {AppText} from '../ui/AppText';
+import {Badge} from '../ui/Badge';
+
+// The trailing value moves to its own line when enlarged text makes it wider than half the row.
+const LINE_CLASSES = 'flex-row flex-wrap items-center gap-x-3';
+const LEADING_CLASSES = 'min-w-[50%] flex-1';
+
+interface TransactionSummaryProps {
+  transaction: Transaction;
+  title: string;
+  titleCaption?: string;
+  amountCaption: string;
+}
+
+export function TransactionSummary({
+  transaction,
+  title,
+  titleCaption,
+  amountCaption,
+}: TransactionSummaryProps) {
+  const {t} = useTranslation();
+  return (
+    <View className="gap-0.5 py-3">
+      <View className={LINE_CLASSES}>
+        <View
+          className={`flex-row flex-wrap items-center gap-x-1.5 ${LEADING_CLASSES}`}>
+          <AppText variant="bodyStrong" tone="heading" className="shrink">
+            {title}
+          </AppText>
+          {titleCaption !== undefined && (
+            <AppText variant="caption" tone="muted" className="shrink">
+              {titleCaption}
+            </AppText>
+          )}
+          {transaction.isRenewal && (
+            <Badge tone="info" label={t('prices.renewal')} />
+          )}
+          {transaction.isDirectDeal && (
+            <Badge tone="warning" label={t('prices.directDeal')} />
+          )}
+        </View>
+        <AppText variant="bodyStrong" tone="heading">
+          {formatKrw(transaction.amountKrw)}
+        </AppText>
+      </View>
+      <View className={LINE_CLASSES}>
+        <AppText variant="caption" tone="muted" className={LEADING_CLASSES}>
+          {formatAreaAndFloor(transaction)}
+        </AppText>
+        <AppText variant="caption" tone="muted">
+          {amountCaption}
+        </AppText>
+      </View>
+    </View>
+  );
+}
