@@ -1,23 +1,22 @@
 """Prints the parsed result of a saved upstream response. It needs no database and no settings."""
 
 import argparse
-import json
 import sys
 from collections.abc import Callable, Sequence
 from pathlib import Path
 
-from pydantic_core import to_jsonable_python
+from pydantic_core import to_json
 
 from app.announcements.schemas import AnnouncementDetail
 from app.announcements.serialization import build_detail
 from app.clock import Clock, get_current_time, to_korean_date
 from app.collector.composition import compose_announcement
 from app.collector.http_client import ParseError, UpstreamError
-from app.collector.identity import build_announcement_id, build_revision_key
+from app.collector.identity import build_announcement_id
 from app.collector.models import SourcePost
 from app.collector.pdf.extraction import extract_pdf_content
 from app.collector.pdf.limits import MAX_PDF_BYTES, UnreadablePdfError
-from app.collector.posts import ListPage, ListRow
+from app.collector.posts import ListPage, ListRow, PostId
 from app.collector.sources.gh.detail_page import parse_saved_detail_page
 from app.collector.sources.gh.list_page import parse_list_page
 from app.collector.sources.lh.list_reply import parse_list_reply
@@ -42,7 +41,8 @@ def main(argv: Sequence[str] | None = None, clock: Clock = get_current_time) -> 
         sys.exit(f"Cannot read {arguments.file}: {error.strerror}")
     except (UpstreamError, UnreadablePdfError) as error:
         sys.exit(f"Cannot parse {arguments.file} as {arguments.format}: {error}")
-    print(json.dumps(to_jsonable_python(result), ensure_ascii=False, indent=2))
+    # JSON is UTF-8 whatever the encoding of the terminal's locale.
+    sys.stdout.buffer.write(to_json(result, indent=2) + b"\n")
 
 
 def create_argument_parser() -> argparse.ArgumentParser:
@@ -78,8 +78,8 @@ def preview_announcement(row: ListRow, clock: Clock) -> AnnouncementDetail:
     post = SourcePost(
         source_name=row.site,
         source_id=row.source_id,
-        announcement_id=build_announcement_id(row),
-        revision_key=build_revision_key(row),
+        announcement_id=build_announcement_id(PostId(row.site, row.source_id)),
+        posted_date=row.posted_date,
         first_seen_at=now,
         list_row=row,
         detail=row.embedded_detail,

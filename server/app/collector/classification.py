@@ -33,9 +33,9 @@ PROPERTY_TRADE_PATTERN = re.compile("용지(?![구역원])|토지(?!임대부|�
 APPLICANT_PATTERN = re.compile("입주자|입점자|임차인")
 PARENTHESIS_PATTERN = re.compile(r"(?<=.)\([^()]*\)")
 
-CORRECTION_TAG = r"[\[(【](?:\d+차|재)?(?:정정|수정|변경)(?:공고)?(?:\d+차?)?[\])】]"
-CANCELLATION_TAG = r"[\[(【](?:공고|모집)?(?:취소|중단|철회)(?:공고)?[\])】]"
-CLOSING_TAG = r"[\[(【](?:조기)?(?:접수|모집)?마감[\])】]"
+CORRECTION_TAG = r"[\[(【] ?(?:\d+차 ?|재)?(?:정정|수정|변경) ?(?:공고)? ?(?:\d+차?)?[\])】]"
+CANCELLATION_TAG = r"[\[(【] ?(?:공고|모집)? ?(?:취소|중단|철회) ?(?:공고)? ?[\])】]"
+CLOSING_TAG = r"[\[(【] ?(?:조기)? ?(?:접수|모집)? ?마감 ?[\])】]"
 CORRECTION_PATTERN = re.compile(f"{CORRECTION_TAG}|정정공고")
 CANCELLATION_PATTERN = re.compile(
     f"{CANCELLATION_TAG}|(?:취소|중단)공고|(?:공고|모집)취소(?![분세])"
@@ -56,7 +56,7 @@ def classify_supply_type(type_name: str, title: str) -> SupplyType:
 def is_recruitment(type_name: str, title: str) -> bool:
     """False for results, notices, land sales, day-care centers and purchases of buildings."""
     # A remark in parentheses, such as the date of the results, is not the post's subject.
-    subject = PARENTHESIS_PATTERN.sub("", remove_version_tags(title))
+    subject = PARENTHESIS_PATTERN.sub("", VERSION_TAG_PATTERN.sub("", remove_whitespace(title)))
     if NON_HOUSING_TYPE_PATTERN.search(type_name) or NOTICE_TITLE_PATTERN.search(subject):
         return False
     return bool(APPLICANT_PATTERN.search(subject)) or not PROPERTY_TRADE_PATTERN.search(subject)
@@ -79,11 +79,7 @@ def is_revision_title(title: str) -> bool:
     )
 
 
-def remove_version_tags(title: str) -> str:
-    return VERSION_TAG_PATTERN.sub("", remove_whitespace(title))
-
-
-def normalize_title(title: str) -> str:
-    """Return the form that all versions and copies share. Sites differ in their apostrophes."""
-    untagged_title = remove_version_tags(unicodedata.normalize("NFKC", title))
-    return re.sub(r"[^\w-]", "", untagged_title).casefold()
+def split_title_words(title: str) -> list[str]:
+    """Drop version tags and punctuation, in which the versions and copies of a post differ."""
+    untagged_title = VERSION_TAG_PATTERN.sub(" ", unicodedata.normalize("NFKC", title))
+    return re.findall(r"[\w-]+", untagged_title.casefold())

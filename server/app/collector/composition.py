@@ -12,10 +12,10 @@ from app.announcements.enums import RegionScope, SourceStatus, SupplyType
 from app.announcements.models import Announcement
 from app.clock import KST, to_korean_date
 from app.collector.dates import Period
-from app.collector.identity import rank_version
 from app.collector.minimum_amounts import add_minimum_amounts
 from app.collector.models import SourcePost
 from app.collector.posts import ListRow, PostDetail, Site
+from app.collector.versions import rank_version
 from app.regions.matching import Location, find_locations, is_province_wide
 from app.regions.table import REGION_CODES
 

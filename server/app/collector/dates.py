@@ -35,7 +35,7 @@ END_TIME_PATTERN = re.compile(TIME)
 END_DATE_PATTERN = re.compile(
     rf"(?:(?:{YEAR})?{MONTH}|(?=\d\d?(?:일|\.| ?{WEEKDAY}|$))){DAY}{DAY_SUFFIX}{OPTIONAL_TIME}"
 )
-DEADLINE_SUFFIX_PATTERN = re.compile(r" ?까지")
+CLOSING_TIME_PATTERN = re.compile(rf" ?[~-] ?{TIME}")
 
 
 @dataclass(frozen=True)
@@ -114,18 +114,30 @@ def read_period(match: re.Match[str], reference_date: date | None) -> tuple[Peri
     if first_date is None or not (has_date_marker(match) or has_date_marker(end_match)):
         return None, end_index
     if end_match:
-        end_date = (
-            read_date(end_match, first_date) if "day" in end_match.groupdict() else first_date
-        )
-        period = Period(first_date, first_time, end_date, read_time(end_match))
-        return (period if end_date else None), end_index
+        return read_range(first_date, first_time, end_match), end_index
     if separator and "-" not in separator[0]:
         return Period(first_date, first_time), separator.end()
-    if text.endswith(("~", "~ "), 0, match.start()) or DEADLINE_SUFFIX_PATTERN.match(
-        text, end_index
-    ):
+    if is_deadline(match):
         return Period(end_date=first_date, end_time=first_time), end_index
     return Period(first_date, first_time, first_date), end_index
+
+
+def read_range(
+    start_date: date, start_time: time | None, end_match: re.Match[str]
+) -> Period | None:
+    end_date = read_date(end_match, start_date) if "day" in end_match.groupdict() else start_date
+    if end_date is None:
+        return None
+    end_time = read_time(end_match)
+    # In `10.6.~10.8. 10:00~17:00`, the time after the end date is the daily opening time.
+    if closing_match := CLOSING_TIME_PATTERN.match(end_match.string, end_match.end()):
+        return Period(start_date, start_time or end_time, end_date, read_time(closing_match))
+    return Period(start_date, start_time, end_date, end_time)
+
+
+def is_deadline(match: re.Match[str]) -> bool:
+    has_prefix = match.string.endswith(("~", "~ "), 0, match.start())
+    return has_prefix or match.string.startswith(("까지", " 까지"), match.end())
 
 
 def has_date_marker(match: re.Match[str] | None) -> bool:

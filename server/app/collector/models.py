@@ -1,6 +1,6 @@
 """The collector's tables. An announcement is computed from the stored posts that share its id."""
 
-from datetime import datetime
+from datetime import date, datetime
 
 from sqlalchemy import Column
 from sqlmodel import Field, SQLModel
@@ -26,8 +26,8 @@ class SourcePost(SQLModel, table=True):
     source_name: str = Field(primary_key=True)
     source_id: str = Field(primary_key=True)
     announcement_id: str = Field(index=True)
-    # Equal for an original and its revisions.
-    revision_key: str = Field(index=True)
+    # Copied from `list_row`, for finding the other versions of a post.
+    posted_date: date = Field(index=True)
     first_seen_at: datetime
 
     list_row: ListRow = Field(sa_column=Column(PydanticJson(ListRow), nullable=False))

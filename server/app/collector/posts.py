@@ -1,5 +1,6 @@
 """The values that source parsers produce. A post is one site's copy of one announcement version."""
 
+import re
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 from datetime import date
@@ -15,7 +16,8 @@ from app.collector.dates import Period, parse_date
 from app.collector.http_client import ParseError
 from app.regions.matching import Location
 
-MAX_SOURCE_ID_LENGTH = 40
+# An identifier becomes part of URLs and file names. `0` and `-` are placeholders.
+SOURCE_ID_PATTERN = re.compile(r"(?![0-]+$)[0-9A-Za-z-]{1,40}")
 
 RowT = TypeVar("RowT")
 
@@ -94,10 +96,12 @@ def require_text(field_name: str, value: str) -> str:
     return value
 
 
+def is_source_id(value: str) -> bool:
+    return SOURCE_ID_PATTERN.fullmatch(value) is not None
+
+
 def require_source_id(field_name: str, value: str) -> str:
-    """The value becomes part of an announcement id, which appears in URLs and file names."""
-    is_safe = value.isascii() and value.replace("-", "").isalnum()
-    if not is_safe or len(value) > MAX_SOURCE_ID_LENGTH:
+    if not is_source_id(value):
         raise ParseError(f"{field_name}={value!r} is not an identifier")
     return value
 

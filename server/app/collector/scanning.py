@@ -10,10 +10,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.announcements.store import lock_announcements
 from app.clock import to_korean_date
 from app.collector.http_client import UpstreamError
-from app.collector.identity import assign_announcement_id, build_revision_key, rank_version
+from app.collector.identity import assign_announcement_id
 from app.collector.models import SourcePost, SourceState
 from app.collector.posts import ListRow
 from app.collector.sources.base import Source
+from app.collector.versions import rank_version
 from app.context import ServerContext
 
 # A full scan is due until one reaches its last page, so it also catches up after any downtime.
@@ -106,9 +107,7 @@ async def update_post(
         .where(
             col(SourcePost.source_name) == source_name, col(SourcePost.source_id) == row.source_id
         )
-        .values(
-            list_row=row, revision_key=build_revision_key(row), is_listed=is_listed, refresh_at=now
-        )
+        .values(list_row=row, posted_date=row.posted_date, is_listed=is_listed, refresh_at=now)
     )
 
 
@@ -130,7 +129,7 @@ async def insert_post(
             source_name=source_name,
             source_id=row.source_id,
             announcement_id=announcement_id,
-            revision_key=build_revision_key(row),
+            posted_date=row.posted_date,
             first_seen_at=now,
             list_row=row,
             refresh_at=now,

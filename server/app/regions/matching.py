@@ -24,9 +24,10 @@ OTHER_PROVINCE_PATTERN = re.compile(
     r"(?<![가-힣])(?:서울|인천|부산|대구|대전|울산|세종|강원|충[청북남]|전[라북남]|경[상북남]|제주"
     r"|광주 ?광역|광주시? (?:[동서남북]|광산)구)"
 )
-# 광주광역시 also has a district named 하남.
-GWANGJU_METROPOLIS_PATTERN = re.compile(
+# 광주광역시, and neighborhoods in other provinces that have the name of a Gyeonggi city.
+NAMESAKE_PATTERN = re.compile(
     r"광주 ?[·ㆍ,/]? ?전남|전남 ?[·ㆍ,/]? ?광주|광주시? (?:[동서남북]|광산)구|광주하남"
+    r"|서울 (?:양평|시흥)"
 )
 PROVINCE_WIDE_PATTERN = re.compile(r"(?:경기도?|도내|수도권) ?(?:내 )?전 ?지?역|31개 ?시\W?군")
 LIST_SEPARATOR_PATTERN = re.compile(r"[,·ㆍ‧・･/&+]| 및 ")
@@ -70,7 +71,7 @@ def locate_complex(name: str, address: str) -> Location | None:
 
 def find_locations(text: str) -> list[Location]:
     """Return each location that a title or other free text names, in order of appearance."""
-    searched_text = GWANGJU_METROPOLIS_PATTERN.sub("광주광역시", clean_text(text))
+    searched_text = NAMESAKE_PATTERN.sub(" ", clean_text(text))
     return deduplicate_locations(
         location
         for list_item in LIST_SEPARATOR_PATTERN.split(searched_text)

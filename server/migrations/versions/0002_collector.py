@@ -20,7 +20,7 @@ def upgrade() -> None:
         sa.Column("source_name", sa.String, primary_key=True),
         sa.Column("source_id", sa.String, primary_key=True),
         sa.Column("announcement_id", sa.String, nullable=False, index=True),
-        sa.Column("revision_key", sa.String, nullable=False, index=True),
+        sa.Column("posted_date", sa.Date, nullable=False, index=True),
         sa.Column("first_seen_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("list_row", JSONB, nullable=False),
         sa.Column("is_listed", sa.Boolean, nullable=False),

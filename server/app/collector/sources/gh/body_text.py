@@ -10,14 +10,17 @@ from app.collector.schedule import APPLICATION_LABEL, ScheduleEntry
 from app.regions.matching import Location, deduplicate_locations, find_locations
 from app.text import remove_whitespace
 
+# These patterns apply to a line without whitespace. A bullet is never a date.
+BULLET = r"(?![^가-힣]*\d[-./]\d)[^가-힣]{0,12}(?:[가-하][.)][^가-힣]{0,12})?"
+QUALIFIER = r"순위별?|우선|일반|특별|온라인|인터넷|현장|방문|우편"
 APPLICATION_HEADING_PATTERN = re.compile(
-    r"[^가-힣]*(?:[가-하][.)])?(?:순위별?|[^가-힣]|온라인|인터넷|현장|방문|우편|입주|청약|신청서?)*"
+    rf"{BULLET}(?:{QUALIFIER}|입주|청약|신청서?|\W)*"
     r"(?:(?:접수|신청|청약|모집)(?:기간|일정|일시|일자|기한)|접수일?(?=:|$))"
 )
-# A line under the heading starts with a date, a rank or a channel, after any bullet.
+# A line under the heading starts with a rank or a channel, or holds nothing but dates.
 CONTINUATION_PATTERN = re.compile(
-    r"[^가-힣]*(?:[가-하][.)][^가-힣]*)?"
-    r"(?:\d[-./년월]\d|순위|우선|일반|특별|온라인|인터넷|현장|방문|우편)"
+    rf"{BULLET}(?:{QUALIFIER})"
+    r"|(?:[^가-힣(]|\([^()]*\)|[년월일화수목금토요시분]|오전|오후|부터|까지)+(?:※|$)"
 )
 OTHER_STEP_PATTERN = re.compile("발표|서류|계약|열람|개방")
 TARGET_PATTERN = re.compile(
@@ -50,16 +53,13 @@ def iterate_application_lines(lines: list[str]) -> Iterator[str]:
     is_in_section = False
     for line in lines:
         compact_line = remove_whitespace(line)
-        is_continuation = is_in_section and CONTINUATION_PATTERN.match(compact_line)
-        if APPLICATION_HEADING_PATTERN.match(compact_line):
-            is_in_section = True
-            yield remove_footnote(line)
-        elif line.startswith(("※", "*")):
+        is_heading = APPLICATION_HEADING_PATTERN.match(compact_line)
+        if not is_heading and line.startswith(("※", "*")):
             continue
-        elif is_continuation:
+        is_continuation = is_in_section and CONTINUATION_PATTERN.match(compact_line)
+        is_in_section = bool(is_heading or is_continuation)
+        if is_in_section:
             yield remove_footnote(line)
-        else:
-            is_in_section = False
 
 
 def remove_footnote(line: str) -> str:

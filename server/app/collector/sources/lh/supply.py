@@ -11,7 +11,6 @@ from app.regions.matching import (
     Location,
     is_outside_gyeonggi,
     locate_address,
-    locate_complex,
     locate_name,
 )
 
@@ -28,17 +27,15 @@ def parse_supply_units(data_sets: DataSets, addresses: Mapping[str, str]) -> lis
         for record in data_sets[data_set_name]:
             unit = parse_supply_record(record, is_sale)
             name = unit.complex_name or ""
-            address = addresses.get(name) or record["SGG_NM"] or record["CNP_NM"]
-            if unit != SupplyUnit() and not is_outside_gyeonggi(address or name):
-                location = locate_complex(name, address) if address else None
-                units.append(
-                    assign_location(unit, location or common_location or locate_name(name))
-                )
+            address = addresses.get(name) or read_first(record, "SGG_NM", "CNP_NM")
+            if unit != SupplyUnit() and not is_outside_gyeonggi(address):
+                location = locate_address(address) or common_location or locate_name(name)
+                units.append(assign_location(unit, location))
     return units
 
 
 def find_common_location(addresses: Mapping[str, str]) -> Location | None:
-    """The detail and supply APIs often name one complex differently, so a join by name can fail."""
+    """The detail and supply APIs can name one complex differently, so a join by name can fail."""
     locations = {locate_address(address) for address in addresses.values()}
     return locations.pop() if len(locations) == 1 else None
 

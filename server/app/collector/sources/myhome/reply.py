@@ -20,6 +20,7 @@ from app.collector.posts import (
     PostDetail,
     PostId,
     Site,
+    is_source_id,
     parse_list_rows,
     parse_optional_date,
     require_date,
@@ -48,7 +49,7 @@ NO_DATA_CODE = "03"
 # Only the sale API's records lack `suplyTyNm` and the rent fields.
 SALE_TYPE_NAME = "분양주택"
 PROVIDER_BY_NAME = {"한국토지주택공사": "LH", "경기주택도시공사": "GH"}
-SITE_BY_URL_PARAM = {"panId": Site.LH, "pbancNo": Site.GH}
+SITE_AND_ID_PARAM_BY_PROVIDER = {"LH": (Site.LH, "panId"), "GH": (Site.GH, "pbancNo")}
 
 
 @dataclass(frozen=True)
@@ -84,6 +85,7 @@ def parse_post(records: list[Record]) -> ListRow:
     record = records[0]
     title = require_text("pblancNm", clean_text(record["pblancNm"]))
     provider_name = require_text("suplyInsttNm", record["suplyInsttNm"])
+    provider = PROVIDER_BY_NAME.get(provider_name, provider_name)
     type_name = record["suplyTyNm"] or ("" if "rentGtn" in record else SALE_TYPE_NAME)
     url = parse_web_url(record["url"]) or parse_web_url(record["pcUrl"])
     if url is None:
@@ -91,7 +93,7 @@ def parse_post(records: list[Record]) -> ListRow:
     return ListRow(
         site=Site.MYHOME,
         source_id=require_source_id("pblancId", record["pblancId"]),
-        provider=PROVIDER_BY_NAME.get(provider_name, provider_name),
+        provider=provider,
         title=title,
         supply_type=classify_supply_type(type_name, title),
         is_recruitment=is_recruitment(type_name, title),
@@ -99,15 +101,18 @@ def parse_post(records: list[Record]) -> ListRow:
         source_url=str(url),
         posted_date=require_date("rcritPblancDe", record["rcritPblancDe"]),
         is_revision=is_revision_title(f"{record['sttusNm']} {title}"),
-        linked_ids=find_linked_ids(url, record["beforePblancId"]),
+        linked_ids=find_linked_ids(provider, url, record["beforePblancId"]),
         embedded_detail=parse_detail(records),
     )
 
 
-def find_linked_ids(url: httpx.URL, previous_id: str) -> list[PostId]:
-    post_ids = [PostId(site, url.params.get(name, "")) for name, site in SITE_BY_URL_PARAM.items()]
-    post_ids.append(PostId(Site.MYHOME, previous_id))
-    return [post_id for post_id in post_ids if post_id.source_id.strip("0-")]
+def find_linked_ids(provider: str, url: httpx.URL, previous_id: str) -> list[PostId]:
+    """Return the provider's own post, and the 마이홈 post that this one corrects."""
+    post_ids = [PostId(Site.MYHOME, previous_id)]
+    if provider in SITE_AND_ID_PARAM_BY_PROVIDER:
+        site, param_name = SITE_AND_ID_PARAM_BY_PROVIDER[provider]
+        post_ids.insert(0, PostId(site, url.params.get(param_name, "")))
+    return [post_id for post_id in post_ids if is_source_id(post_id.source_id)]
 
 
 def parse_detail(all_records: list[Record]) -> PostDetail:

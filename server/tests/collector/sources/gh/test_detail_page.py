@@ -1,0 +1,155 @@
+from datetime import date, time
+
+import pytest
+
+from app.announcements.content import SupplyUnit
+from app.collector.dates import Period
+from app.collector.sources.gh.detail_page import parse_detail_page
+from tests.collector.support.gh_pages import (
+    HANAM_ADDRESS,
+    SUWON_ADDRESS,
+    GhPost,
+    render_detail_page,
+    render_file_link,
+)
+
+BODY_WINDOW = Period(date(2027, 2, 1), time(10), date(2027, 2, 3), time(17))
+
+
+def parse_post(**overrides):
+    return parse_detail_page(render_detail_page(GhPost(**overrides)))
+
+
+def test_reads_supply_row_with_unknown_amounts():
+    assert parse_post().content.supply_units == [
+        SupplyUnit(
+            complex_name="까치 1단지",
+            region_code="41110",
+            district_code="41117",
+            unit_type="26A,B",
+            category="청년",
+            exclusive_area_m2=26.5,
+            units=12,
+        )
+    ]
+
+
+def test_reads_amounts_by_column_header_and_its_currency_unit():
+    detail = parse_post(
+        unit_columns=("호수", "월임대료(원)", "임대보증금(천원)"),
+        unit_cells=("101호", "350,000", "12,500"),
+    )
+
+    [unit] = detail.content.supply_units
+    assert (unit.deposit_krw, unit.monthly_rent_krw) == (12_500_000, 350_000)
+
+
+def test_lists_each_step_once_for_several_complexes():
+    schedule = (
+        "온라인접수기간 : 2027.01.25 ~ 2027.01.27",
+        "서류제출대상자 발표일 : 2027.02.05 17:00",
+        "서류제출기간 : 2027.02.08 ~ 2027.02.12",
+        "당첨자발표일 : 2027.05.04",
+    )
+
+    steps = parse_post(
+        addresses=(SUWON_ADDRESS, HANAM_ADDRESS), schedule=schedule
+    ).content.schedule_steps
+
+    assert [step.kind for step in steps] == [
+        "application",
+        "shortlist_result",
+        "document_submission",
+        "final_result",
+    ]
+
+
+def test_prefers_online_period_to_body_text():
+    assert parse_post(body="접수기간 : 2027.2.1. ~ 2027.2.3.").window.end_date == date(2027, 1, 27)
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "■ 접수기간 : 2027.2.1.(월). 10:00 ~ 2027.2.03.(수). 17:00",
+        "□ 접수기간<br>○ 1순위 : 27.02.01.(월) 10:00~17:00<br>○ 2순위 : 27.02.03.(수) 10:00~17:00",
+        "<p>가. 신 청 기 간</p><p>2. 1.(월) 10:00 ~</p><p>2. 3.(수) 17:00</p>",
+        "3. 청약접수 : 2월 1일 10시부터 2월 3일 17시까지<br>4. 서류 접수기간 : 2027.2.15.",
+        "※ 2027.01.14. 접수기간 오타 정정<br>접수 일정 : 2027.2.1. 10:00 ~ 2.3. 17:00",
+        "접수기간 : 2027.2.1. 10:00 ~ 2.3. 17:00<br>2027.01.13. 경기주택도시공사",
+        "접수기간 : 2027.2.1. 10:00 ~ 2.3. 17:00<br>- 2027.3.2. 당첨자 발표",
+        "접수기간 : 2027.2.1. 10:00 ~ 2.3. 17:00 (당첨자 발표 2027.3.2.)",
+    ],
+)
+def test_reads_window_from_body_text_before_office_period(body):
+    detail = parse_post(addresses=(), body=body, office_period="2027.01.13~2027.03.31")
+
+    assert detail.window == BODY_WINDOW
+
+
+@pytest.mark.parametrize(
+    ("office_period", "expected"),
+    [
+        ("2027.01.20~2027.01.29", Period(date(2027, 1, 20), None, date(2027, 1, 29))),
+        ("2027.01.11~2027.01.11", Period()),
+        ("~", Period()),
+    ],
+)
+def test_uses_office_period_unless_it_ends_before_the_posted_date(office_period, expected):
+    assert parse_post(addresses=(), office_period=office_period).window == expected
+
+
+def test_ignores_office_addresses():
+    detail = parse_post(addresses=(), body="접수 장소 : 경기도 수원시 권선구 권중로 46")
+
+    assert detail.complex_locations + detail.text_locations == []
+
+
+@pytest.mark.parametrize(
+    ("file_names", "expected_name"),
+    [
+        (["모집 포스터.pdf", "모집 공고문(수정).pdf"], "모집 공고문(수정).pdf"),
+        (["공고문.hwp", "안내.pdf", "모집공고.PDF"], "모집공고.PDF"),
+        (["공고 주택내역.pdf", "붙임1.pdf"], "붙임1.pdf"),
+        (["공고문.pdf", "정정 공고문.pdf"], "정정 공고문.pdf"),
+        (["공고문.hwp", "팸플릿.pdf"], None),
+    ],
+)
+def test_selects_announcement_pdf(file_names, expected_name):
+    file_links = "".join(render_file_link(name, index) for index, name in enumerate(file_names))
+
+    pdf = parse_post(file_links=file_links).pdf
+
+    assert (pdf and pdf.name) == expected_name
+
+
+def test_takes_file_name_and_size_from_the_link_with_text():
+    icon_link = render_file_link("")
+
+    pdf = parse_post(file_links=icon_link + render_file_link("공고문.pdf") + icon_link).pdf
+
+    assert (pdf.name, pdf.size_bytes) == ("공고문.pdf", 1000)
+
+
+@pytest.mark.parametrize(
+    ("origin", "expected_origin"),
+    [("", "https://apply.gh.or.kr"), ("//apply-cdn.gh.or.kr", "https://apply-cdn.gh.or.kr")],
+)
+def test_resolves_attachment_on_the_site(origin, expected_origin):
+    pdf = parse_post(file_links=render_file_link("공고문.pdf", origin=origin)).pdf
+
+    assert pdf.url.startswith(f"{expected_origin}/sr/sr7150/selectFileDown.do?")
+
+
+@pytest.mark.parametrize(
+    "origin",
+    [
+        "https://other.test",
+        "https://apply.gh.or.kr.other.test",
+        "https://apply.gh.or.kr@other.test",
+        "https://apply.gh.or.kr:8443",
+        "ftp://apply.gh.or.kr",
+    ],
+)
+def test_ignores_attachment_on_another_site(origin):
+    assert parse_post(file_links=render_file_link("공고문.pdf", origin=origin)).pdf is None
