@@ -7,9 +7,9 @@ from datetime import datetime
 from app.context import ServerContext
 from app.devices.enums import Platform
 from app.devices.service import delete_unregistered_devices
-from app.notifications.claiming import ClaimedPush, claim_due_pushes
+from app.notifications.claiming import ClaimedPush, claim_due_pushes, save_claimed_pushes
 from app.notifications.message import compose_message
-from app.notifications.models import OutboxEntry, PushState
+from app.notifications.models import PushState
 from app.notifications.outbox import is_closed
 from app.notifications.senders.interface import GatewayError, PushSender, SendOutcome, SendResult
 from app.notifications.timing import calculate_retry_delay, get_quiet_hours_end
@@ -45,7 +45,10 @@ async def deliver_batch(
 ) -> BatchReport:
     async with context.create_session() as session:
         pushes = await claim_due_pushes(session, platform, context.clock(), BATCH_SIZE)
+        if not pushes:
+            return BatchReport(is_full=False, attempts=[])
         results = await asyncio.gather(*(deliver_push(context, sender, push) for push in pushes))
+        await save_claimed_pushes(session, pushes)
         await session.commit()
 
         # A registration locks its device before its entries. Deleting devices in a second
@@ -59,23 +62,24 @@ async def deliver_batch(
 async def deliver_push(
     context: ServerContext, sender: PushSender, push: ClaimedPush
 ) -> SendAttempt | None:
-    """Discard, hold or send `push`, and update its entry."""
-    entry, announcement, device = push.entry, push.announcement, push.device
+    """Discard, hold or send `push`, and update its state."""
+    announcement, recipient = push.announcement, push.recipient
     now = context.clock()
-    if device is None or announcement is None or is_closed(announcement, now):
-        entry.state, entry.due_at = PushState.DISCARDED, now
+    if recipient is None or announcement is None or is_closed(announcement, now):
+        push.state, push.due_at = PushState.DISCARDED, now
         return None
-    if device.quiet_hours and (quiet_hours_end := get_quiet_hours_end(now)):
-        entry.due_at = quiet_hours_end
+    if recipient.quiet_hours and (quiet_hours_end := get_quiet_hours_end(now)):
+        push.due_at = quiet_hours_end
         return None
 
     try:
-        result = await sender.send_push(device.push_token, compose_message(announcement, device))
+        message = compose_message(announcement, recipient)
+        result = await sender.send_push(recipient.push_token, message)
     except Exception as error:
         # Any exception would roll the batch back, and its other pushes would be sent again.
         result = SendResult(SendOutcome.RETRY, describe_error(error))
-    attempt = SendAttempt(device.push_token, now, entry.failure_count == 0, result)
-    apply_result(entry, result, context.clock())
+    attempt = SendAttempt(recipient.push_token, now, push.failure_count == 0, result)
+    apply_result(push, result, context.clock())
     return attempt
 
 
@@ -84,12 +88,12 @@ def describe_error(error: Exception) -> str:
     return str(error) if isinstance(error, GatewayError) else f"Unexpected {type(error).__name__}"
 
 
-def apply_result(entry: OutboxEntry, result: SendResult, now: datetime) -> None:
-    entry.state, entry.due_at = STATE_BY_OUTCOME[result.outcome], now
+def apply_result(push: ClaimedPush, result: SendResult, now: datetime) -> None:
+    push.state, push.due_at = STATE_BY_OUTCOME[result.outcome], now
     if result.outcome is not SendOutcome.SENT:
-        entry.failure_count += 1
+        push.failure_count += 1
     if result.outcome is SendOutcome.RETRY:
-        entry.due_at += calculate_retry_delay(entry.failure_count, result.retry_after)
+        push.due_at += calculate_retry_delay(push.failure_count, result.retry_after)
 
 
 def find_unregistered_tokens(attempts: list[SendAttempt]) -> dict[str, datetime]:

@@ -4,6 +4,8 @@ from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from functools import partial
 
+from pydantic import HttpUrl
+
 from app.context import ServerContext, open_context
 from app.devices.enums import Platform
 from app.notifications.dispatcher import Dispatcher
@@ -36,9 +38,7 @@ async def open_push_jobs(context: ServerContext) -> AsyncIterator[list[Job]]:
 
 def create_platform_job(context: ServerContext, platform: Platform, stack: AsyncExitStack) -> Job:
     name = f"push_{GATEWAY_NAMES[platform]}"
-    client = GatewayClient(context.settings.upstream_ca_file)
-    stack.push_async_callback(client.aclose)
-    sender = create_sender(context, platform, client)
+    sender = create_sender(context, platform, stack)
     if sender is None:
         report = partial(report_not_configured, context, platform)
         return Job(name, MAINTENANCE_INTERVAL_SECONDS, report)
@@ -48,15 +48,24 @@ def create_platform_job(context: ServerContext, platform: Platform, stack: Async
 
 
 def create_sender(
-    context: ServerContext, platform: Platform, client: GatewayClient
+    context: ServerContext, platform: Platform, stack: AsyncExitStack
 ) -> PushSender | None:
     """Return None if `platform` has no credentials."""
     settings = context.settings
+
+    def create_client(base_url: HttpUrl) -> GatewayClient:
+        client = GatewayClient(base_url, settings.upstream_ca_file)
+        stack.push_async_callback(client.aclose)
+        return client
+
     if platform is Platform.ANDROID and settings.fcm_service_account_file:
         account = load_service_account(settings.fcm_service_account_file)
-        return FcmSender(account, settings.fcm_base_url, client, context.clock)
-    if platform is Platform.IOS and (key := load_apns_key(settings)):
-        return ApnsSender(key, settings.apns_base_url, settings.apns_topic, client, context.clock)
+        return FcmSender(account, create_client(settings.fcm_base_url), context.clock)
+    key_file, key_id, team_id = settings.apns_key_file, settings.apns_key_id, settings.apns_team_id
+    if platform is Platform.IOS and key_file and key_id and team_id:
+        key = load_apns_key(key_file, key_id, team_id)
+        client = create_client(settings.apns_base_url)
+        return ApnsSender(key, settings.apns_topic, client, context.clock)
     return None
 
 

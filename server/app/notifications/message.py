@@ -8,7 +8,7 @@ from app.announcements.models import Announcement
 from app.announcements.status import get_last_active_date
 from app.clock import KST
 from app.devices.enums import ALL
-from app.devices.models import Device
+from app.notifications.matching import Recipient
 from app.notifications.translations import TRANSLATIONS, Translation
 from app.regions.table import REGION_BY_CODE
 
@@ -25,32 +25,33 @@ class PushMessage:
     """A platform stores the push for an offline device until this time."""
 
 
-def compose_message(announcement: Announcement, device: Device) -> PushMessage:
-    """`device` must match `announcement`."""
-    translation = TRANSLATIONS[device.language]
+def compose_message(announcement: Announcement, recipient: Recipient) -> PushMessage:
+    translation = TRANSLATIONS[recipient.language]
     body_parts = [truncate_title(announcement.title), format_window(announcement, translation)]
     return PushMessage(
         announcement_id=announcement.id,
-        title=format_heading(announcement, device, translation),
+        title=format_heading(announcement, recipient, translation),
         body=" · ".join(part for part in body_parts if part),
         expires_at=datetime.combine(get_last_active_date(announcement), time.max, KST),
     )
 
 
-def format_heading(announcement: Announcement, device: Device, translation: Translation) -> str:
+def format_heading(
+    announcement: Announcement, recipient: Recipient, translation: Translation
+) -> str:
     supply_type = translation.supply_types[announcement.supply_type]
     if announcement.region_scope == RegionScope.UNKNOWN:
         return translation.unknown_region_heading.format(supply_type=supply_type)
-    region = format_matching_regions(announcement, device, translation)
+    region = format_matching_regions(announcement, recipient, translation)
     return translation.heading.format(region=region, supply_type=supply_type)
 
 
 def format_matching_regions(
-    announcement: Announcement, device: Device, translation: Translation
+    announcement: Announcement, recipient: Recipient, translation: Translation
 ) -> str:
     if announcement.region_scope == RegionScope.PROVINCE:
         return translation.province
-    followed_codes = announcement.regions if ALL in device.regions else device.regions
+    followed_codes = announcement.regions if ALL in recipient.regions else recipient.regions
     first_code, *other_codes = (code for code in announcement.regions if code in followed_codes)
     region = translation.get_region_name(REGION_BY_CODE[first_code])
     if other_codes:

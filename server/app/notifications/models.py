@@ -3,7 +3,8 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import BigInteger, Column, Index, text
+from sqlalchemy import BigInteger, Column, Index, Text, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field, SQLModel
 
 from app.database import create_enum_type
@@ -21,11 +22,12 @@ class PushState(StrEnum):
 
 
 class EnqueuedAnnouncement(SQLModel, table=True):
-    """Marks an announcement as matched against the devices. It outlives the pruned outbox rows."""
+    """The regions for which an announcement was pushed. It outlives the pruned outbox entries."""
 
     __tablename__ = "enqueued_announcements"
 
     announcement_id: str = Field(primary_key=True)
+    regions: list[str] = Field(sa_column=Column(ARRAY(Text), nullable=False))
 
 
 class OutboxEntry(SQLModel, table=True):

@@ -27,9 +27,11 @@ def is_closed(announcement: Announcement, now: datetime) -> bool:
 async def enqueue_pushes(session: AsyncSession, announcement: Announcement, now: datetime) -> int:
     """Queue a push for each matching device, and return their count.
 
-    Only the first call for an announcement has an effect, so an edit is never pushed.
+    A repeated call reaches only the devices that match because `announcement` gained a region,
+    as happens when its detail page arrives late.
     """
-    if not await mark_enqueued(session, announcement):
+    previous_regions = await record_enqueued_regions(session, announcement)
+    if set(announcement.regions) <= set(previous_regions):
         return 0
     matching_entries = sqlalchemy.select(
         col(Device.id),
@@ -38,24 +40,25 @@ async def enqueue_pushes(session: AsyncSession, announcement: Announcement, now:
         literal(PushState.PENDING.value),
         literal(now),
         literal(0),
-    ).where(build_match_condition(announcement))
-    statement = insert(OutboxEntry).from_select(
-        ["device_id", "announcement_id", "platform", "state", "due_at", "failure_count"],
-        matching_entries,
-    )
+    ).where(build_match_condition(announcement), ~build_region_condition(previous_regions))
+    column_names = ["device_id", "announcement_id", "platform", "state", "due_at", "failure_count"]
+    statement = insert(OutboxEntry).from_select(column_names, matching_entries)
+    # Conflict handling slows the insertion, and the first call cannot conflict.
+    if previous_regions:
+        statement = statement.on_conflict_do_nothing()
     result = await session.exec(statement.execution_options(preserve_rowcount=True))
     return result.rowcount
 
 
-async def mark_enqueued(session: AsyncSession, announcement: Announcement) -> bool:
-    """Return False if `announcement` is already marked. A concurrent call waits for the first."""
-    result = await session.exec(
-        insert(EnqueuedAnnouncement)
-        .values(announcement_id=announcement.id)
-        .on_conflict_do_nothing()
-        .returning(col(EnqueuedAnnouncement.announcement_id))
-    )
-    return result.first() is not None
+async def record_enqueued_regions(session: AsyncSession, announcement: Announcement) -> list[str]:
+    """Record the regions of `announcement`, and return those that earlier calls recorded."""
+    await acquire_transaction_lock(session, f"enqueue:{announcement.id}")
+    record = await session.get(EnqueuedAnnouncement, announcement.id)
+    record = record or EnqueuedAnnouncement(announcement_id=announcement.id, regions=[])
+    previous_regions = record.regions
+    record.regions = sorted({*previous_regions, *announcement.regions})
+    session.add(record)
+    return previous_regions
 
 
 async def release_pushes(session: AsyncSession, device: Device, now: datetime) -> None:

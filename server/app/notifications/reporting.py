@@ -42,7 +42,7 @@ def is_reportable_failure(attempt: SendAttempt) -> bool:
 async def report_run(context: ServerContext, platform: Platform, summary: RunSummary) -> None:
     name = GATEWAY_NAMES[platform]
     failures = "; ".join(
-        f"{reason} ({count} pushes)" for reason, count in summary.failure_reasons.most_common()
+        f"{reason} (count: {count})" for reason, count in summary.failure_reasons.most_common()
     )
     if failures:
         logger.warning("Pushes through %s failed: %s", name, failures)

@@ -8,19 +8,30 @@ from h2 import events
 from h2.config import H2Configuration
 from h2.connection import H2Connection
 from h2.exceptions import ProtocolError
-from h2.settings import SettingCodes
+from h2.settings import SettingCodes, Settings
 
 from dev.push_gateway.messages import GatewayRequest, GatewayResponse
 
 RequestHandler = Callable[[GatewayRequest], Awaitable[GatewayResponse]]
 
+# Header processing is reduced so that the gateway limits a benchmarked sender less.
+H2_CONFIGURATION = H2Configuration(
+    client_side=False,
+    validate_outbound_headers=False,
+    normalize_outbound_headers=False,
+    normalize_inbound_headers=False,
+)
+
 
 class Http2ServerProtocol(asyncio.Protocol):
-    """One connection. It starts with h2's limit of 100 concurrent streams, which is FCM's too."""
+    """One connection. It closes if the client exceeds the stream limit."""
 
-    def __init__(self, handle_request: RequestHandler) -> None:
+    def __init__(self, handle_request: RequestHandler, stream_limit: int) -> None:
         self._handle_request = handle_request
-        self._connection = H2Connection(H2Configuration(client_side=False))
+        self._connection = H2Connection(H2_CONFIGURATION)
+        self._connection.local_settings = Settings(
+            client=False, initial_values={SettingCodes.MAX_CONCURRENT_STREAMS: stream_limit}
+        )
         self._partial_requests: dict[int, tuple[dict[str, str], bytearray]] = {}
         self._response_tasks: dict[int, asyncio.Task[None]] = {}
         self._transport: asyncio.Transport | None = None

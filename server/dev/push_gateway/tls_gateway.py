@@ -20,6 +20,8 @@ from dev.push_gateway.fcm import FakeFcm
 from dev.push_gateway.http2_server import Http2ServerProtocol
 from dev.push_gateway.messages import GatewayRequest, GatewayResponse, PushListener
 
+FCM_STREAM_LIMIT = 100
+
 # Runs before each request. It can delay the request, or return a response in place of the fake's.
 Interceptor = Callable[[GatewayRequest], Awaitable[GatewayResponse | None]]
 
@@ -31,28 +33,36 @@ class TlsGateway:
         self.url = f"https://{LOOPBACK_HOST}:{port}"
         self.interceptors: list[Interceptor] = []
         self.connections: list[Http2ServerProtocol] = []
+        self.initial_stream_limit = FCM_STREAM_LIMIT
         self.ca_file = directory / "ca.pem"
-        self._service_account_file = credentials.write_service_account_file(directory, self.url)
-        self._apns_key_file = credentials.write_apns_key_file(directory)
-        self._fcm = FakeFcm(load_service_account(self._service_account_file), clock, listener)
-        self._apns = FakeApns(self._apns_key_file.read_text(encoding="utf-8"), clock, listener)
+        self.service_account_file = credentials.write_service_account_file(directory, self.url)
+        self.apns_key_file = credentials.write_apns_key_file(directory)
+        self._fcm = FakeFcm(load_service_account(self.service_account_file), clock, listener)
+        self._apns = FakeApns(self.apns_key_file.read_text(encoding="utf-8"), clock, listener)
 
     def configure_settings(self, settings: Settings) -> Settings:
         """Return a copy of `settings` that sends both platforms' pushes to this gateway."""
         overrides = {
             "upstream_ca_file": self.ca_file,
             "fcm_base_url": HttpUrl(self.url),
-            "fcm_service_account_file": self._service_account_file,
+            "fcm_service_account_file": self.service_account_file,
             "apns_base_url": HttpUrl(self.url),
-            "apns_key_file": self._apns_key_file,
+            "apns_key_file": self.apns_key_file,
             "apns_key_id": credentials.APNS_KEY_ID,
             "apns_team_id": credentials.APNS_TEAM_ID,
         }
         return settings.model_copy(update=overrides)
 
     def accept_connection(self) -> Http2ServerProtocol:
-        self.connections.append(Http2ServerProtocol(self._handle_request))
+        self.connections.append(
+            Http2ServerProtocol(self._handle_request, self.initial_stream_limit)
+        )
         return self.connections[-1]
+
+    def set_stream_limit(self, limit: int) -> None:
+        for connection in self.connections:
+            if connection.is_open():
+                connection.set_stream_limit(limit)
 
     def abort_connections(self) -> None:
         for connection in self.connections:

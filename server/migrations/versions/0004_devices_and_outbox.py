@@ -24,6 +24,7 @@ def upgrade() -> None:
     op.create_table(
         "enqueued_announcements",
         sa.Column("announcement_id", sa.String, primary_key=True),
+        sa.Column("regions", ARRAY(sa.Text), nullable=False),
     )
     op.create_table(
         "push_outbox",

@@ -1,14 +1,19 @@
 from dataclasses import replace
+from datetime import timedelta
 
 from sqlmodel import select
 
+from app.announcements.store import save_announcement
 from app.devices.models import Device
 from app.devices.schemas import DeviceRegistration
 from app.devices.service import save_registration
+from app.health.models import HealthRecord
 from app.notifications.jobs import open_push_jobs
+from app.notifications.message import PushMessage
 from app.notifications.models import OutboxEntry
 from app.notifications.outbox import enqueue_pushes
 from tests.support.announcements import insert_announcement
+from tests.support.clock import DEFAULT_TIME
 
 TOKEN = "device-token-1"
 SUWON, SEONGNAM, HANAM = "41110", "41130", "41450"
@@ -74,3 +79,24 @@ async def run_push_jobs_once(context):
     """Start a worker, run each of its push jobs, and stop it."""
     async with open_push_jobs(context) as jobs:
         await run_jobs(jobs)
+
+
+def build_message(**overrides):
+    fields = {
+        "announcement_id": "gh-1",
+        "title": "수원시 행복주택 새 공고",
+        "body": "수원 광교 경기행복주택 예비입주자 모집공고",
+        "expires_at": DEFAULT_TIME + timedelta(days=1),
+    }
+    return PushMessage(**(fields | overrides))
+
+
+async def update_announcement(context, announcement, **changes):
+    async with context.create_session() as session:
+        await save_announcement(session, announcement.sqlmodel_update(changes), context.clock())
+        await session.commit()
+
+
+async def get_health_record(context, name):
+    async with context.create_session() as session:
+        return await session.get(HealthRecord, name)

@@ -6,7 +6,7 @@ from http import HTTPStatus
 from urllib.parse import quote
 
 import jwt
-from pydantic import AwareDatetime, BaseModel, HttpUrl, ValidationError
+from pydantic import AwareDatetime, BaseModel, ValidationError
 from pyqwest import FullResponse
 
 from app.clock import Clock
@@ -78,11 +78,8 @@ class ErrorBody(BaseModel):
 
 
 class ApnsSender:
-    def __init__(
-        self, key: ApnsKey, base_url: HttpUrl, topic: str, client: GatewayClient, clock: Clock
-    ) -> None:
+    def __init__(self, key: ApnsKey, topic: str, client: GatewayClient, clock: Clock) -> None:
         self._key = key
-        self._base_url = str(base_url).rstrip("/")
         self._topic = topic
         self._client = client
         self._clock = clock
@@ -99,7 +96,7 @@ class ApnsSender:
     ) -> tuple[FullResponse, ErrorBody]:
         provider_token = self._get_provider_token()
         response = await self._client.post(
-            f"{self._base_url}/3/device/{quote(token, safe='')}",
+            f"{self._client.base_url}/3/device/{quote(token, safe='')}",
             self._build_headers(provider_token, message),
             {
                 "aps": {
@@ -152,7 +149,8 @@ def parse_error_body(response: FullResponse) -> ErrorBody:
 
 
 def classify_response(response: FullResponse, error: ErrorBody, now: datetime) -> SendResult:
-    if response.status == HTTPStatus.OK:
+    # Apple's success has no body, unlike a proxy's error page with status 200.
+    if response.status == HTTPStatus.OK and not response.content:
         return SendResult(SendOutcome.SENT)
     outcome = OUTCOME_BY_REASON.get(error.reason)
     is_server_error = response.status >= HTTPStatus.INTERNAL_SERVER_ERROR

@@ -8,8 +8,6 @@ from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
 from cryptography.hazmat.primitives.asymmetric.rsa import RSAPrivateKey
 from pydantic import BaseModel, Field, HttpUrl
 
-from app.config import Settings
-
 CREDENTIAL_ERRORS = (OSError, ValueError, jwt.InvalidKeyError)
 
 
@@ -42,15 +40,12 @@ def load_service_account(key_file: Path) -> ServiceAccount:
     return account
 
 
-def load_apns_key(settings: Settings) -> ApnsKey | None:
-    """Return None if APNs is not configured."""
-    if not (settings.apns_key_file and settings.apns_key_id and settings.apns_team_id):
-        return None
+def load_apns_key(key_file: Path, key_id: str, team_id: str) -> ApnsKey:
     try:
-        signing_key = load_private_key(settings.apns_key_file.read_bytes(), "ES256")
+        signing_key = load_private_key(key_file.read_bytes(), "ES256")
     except CREDENTIAL_ERRORS as error:
         raise create_exit_error("APNS_KEY_FILE", "an APNs .p8 key", error) from None
-    return ApnsKey(settings.apns_key_id, settings.apns_team_id, signing_key)
+    return ApnsKey(key_id, team_id, signing_key)
 
 
 def load_private_key(pem: bytes, algorithm: str) -> jwt.Key:

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from http import HTTPStatus
 from typing import Any
 
-from pydantic import BaseModel, Field, HttpUrl, ValidationError
+from pydantic import BaseModel, Field, ValidationError
 from pyqwest import FullResponse
 
 from app.clock import Clock
@@ -51,10 +51,8 @@ class ErrorBody(BaseModel):
 
 
 class FcmSender:
-    def __init__(
-        self, account: ServiceAccount, base_url: HttpUrl, client: GatewayClient, clock: Clock
-    ) -> None:
-        self._url = f"{str(base_url).rstrip('/')}/v1/projects/{account.project_id}/messages:send"
+    def __init__(self, account: ServiceAccount, client: GatewayClient, clock: Clock) -> None:
+        self._url = f"{client.base_url}/v1/projects/{account.project_id}/messages:send"
         self._client = client
         self._clock = clock
         self._token_provider = AccessTokenProvider(account, client, clock)
@@ -107,7 +105,9 @@ def parse_error_code(response: FullResponse) -> str | None:
 
 
 def classify_response(response: FullResponse, now: datetime) -> SendResult:
-    if response.status == HTTPStatus.OK:
+    # FCM's success is JSON, unlike a proxy's error page with status 200.
+    is_json = response.headers.get("content-type", "").startswith("application/json")
+    if response.status == HTTPStatus.OK and is_json:
         return SendResult(SendOutcome.SENT)
     error_code = parse_error_code(response)
     is_over_quota = response.status == HTTPStatus.TOO_MANY_REQUESTS

@@ -4,7 +4,6 @@ It uses pyqwest, because httpx deadlocks when an HTTP/2 server lowers its stream
 """
 
 import asyncio
-import logging
 from collections.abc import Mapping
 from datetime import datetime, timedelta
 from email.utils import parsedate_to_datetime
@@ -12,6 +11,8 @@ from pathlib import Path
 from typing import Any
 
 import pyqwest
+from pydantic import HttpUrl
+from pyqwest import HTTPVersion
 
 from app.notifications.senders.interface import GatewayError
 
@@ -25,22 +26,26 @@ MAX_RETRY_AFTER_SECONDS = 3600
 
 TRANSPORT_ERRORS = (OSError, pyqwest.ReadError, pyqwest.WriteError, pyqwest.RemoteProtocolError)
 
-# pyqwest logs each URL at DEBUG level, and an APNs URL includes the device token.
-logging.getLogger("pyqwest").setLevel(logging.INFO)
-
 
 class GatewayClient:
     """Multiplexes requests on a few persistent connections, and gives each one a deadline."""
 
     def __init__(
-        self, ca_file: Path | None, timeout_seconds: float = REQUEST_TIMEOUT_SECONDS
+        self,
+        base_url: HttpUrl,
+        ca_file: Path | None,
+        timeout_seconds: float = REQUEST_TIMEOUT_SECONDS,
     ) -> None:
+        self.base_url = str(base_url).rstrip("/")
+        # If the version is negotiated instead, each request of the first batch opens a connection.
+        self._http_version = HTTPVersion.HTTP2 if base_url.scheme == "https" else HTTPVersion.HTTP1
         self._ca_certificates = ca_file.read_bytes() if ca_file else None
         self._timeout_seconds = timeout_seconds
         self._transport: pyqwest.HTTPTransport | None = None
 
     def _create_transport(self) -> pyqwest.HTTPTransport:
         return pyqwest.HTTPTransport(
+            http_version=self._http_version,
             tls_ca_cert=self._ca_certificates,
             tls_include_system_certs=True,
             max_connections_per_address=MAX_CONNECTIONS,
