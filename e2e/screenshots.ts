@@ -1,92 +1,74 @@
-// Captures every scene in every variant as screenshots/<scene>/<variant>.png.
+// Captures each scene as screenshots/<scene>/<language>-<theme>-<width>-<text percent>.png.
 import {mkdir, writeFile} from 'node:fs/promises';
 import {SCENES} from './scenes';
 import {test} from './support/fixtures';
 import {waitForStableScreenshot} from './support/waitForStableScreenshot';
 
+const LARGE_PHONE = {width: 390, height: 844};
+const SMALL_PHONE = {width: 320, height: 680};
 const MAX_HEIGHT = 2600;
 
-const VARIANTS = [
-  {
-    locale: 'ko',
-    colorScheme: 'light',
-    width: 390,
-    height: 844,
-    textPercent: 100,
-  },
-  {
-    locale: 'ko',
-    colorScheme: 'dark',
-    width: 390,
-    height: 844,
-    textPercent: 100,
-  },
-  {
-    locale: 'en',
-    colorScheme: 'light',
-    width: 320,
-    height: 680,
-    textPercent: 100,
-  },
-  {
-    locale: 'ko',
-    colorScheme: 'light',
-    width: 320,
-    height: 680,
-    textPercent: 200,
-  },
-  {
-    locale: 'en',
-    colorScheme: 'dark',
-    width: 390,
-    height: 844,
-    textPercent: 200,
-  },
-] as const;
+const VARIANTS_BY_LOCALE = {
+  ko: [
+    {colorScheme: 'light', viewport: LARGE_PHONE, textPercent: 100},
+    {colorScheme: 'dark', viewport: LARGE_PHONE, textPercent: 100},
+    {colorScheme: 'light', viewport: SMALL_PHONE, textPercent: 200},
+  ],
+  en: [
+    {colorScheme: 'light', viewport: SMALL_PHONE, textPercent: 100},
+    {colorScheme: 'dark', viewport: LARGE_PHONE, textPercent: 200},
+  ],
+};
 
-function measureScrollOverflow(elements) {
-  const scrollers = elements.filter(
-    element =>
-      element.checkVisibility() &&
-      getComputedStyle(element).overflowY === 'auto',
-  );
-  return Math.max(
-    0,
-    ...scrollers.map(element => element.scrollHeight - element.clientHeight),
-  );
+async function applyVariant(page, {colorScheme, viewport, textPercent}) {
+  await page.emulateMedia({colorScheme});
+  await page.setViewportSize(viewport);
+  await page.addStyleTag({content: `html {font-size: ${textPercent}%}`});
 }
 
-for (const {locale, colorScheme, width, height, textPercent} of VARIANTS) {
-  const variantName = `${locale}-${colorScheme}-${width}-${textPercent}`;
+async function extendViewportToContent(page) {
+  const overflows = await page
+    .locator('div:not([aria-hidden=true], [aria-hidden=true] *)')
+    .evaluateAll(elements =>
+      elements
+        .filter(element => getComputedStyle(element).overflowY === 'auto')
+        .map(element => element.scrollHeight - element.clientHeight),
+    );
+  const {width, height} = page.viewportSize();
+  await page.setViewportSize({
+    width,
+    height: Math.min(height + Math.max(0, ...overflows), MAX_HEIGHT),
+  });
+}
 
-  test.describe(variantName, () => {
+for (const [locale, variants] of Object.entries(VARIANTS_BY_LOCALE)) {
+  test.describe(locale, () => {
     test.use({
       locale,
-      colorScheme,
-      viewport: {width, height},
-      deviceScaleFactor: 2,
+      deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
     });
 
     for (const scene of SCENES) {
       test(scene.name, async ({page, t}) => {
-        await page.addInitScript(
-          `addEventListener('DOMContentLoaded', () => { document.documentElement.style.fontSize = '${textPercent}%'; })`,
-        );
         await scene.open(page, t);
-        if (scene.isFullLength) {
-          const overflow = await page
-            .locator('div:not([aria-hidden=true] *)')
-            .evaluateAll(measureScrollOverflow);
-          await page.setViewportSize({
-            width,
-            height: Math.min(height + overflow, MAX_HEIGHT),
-          });
-        }
         await mkdir(`screenshots/${scene.name}`, {recursive: true});
-        await writeFile(
-          `screenshots/${scene.name}/${variantName}.png`,
-          await waitForStableScreenshot(page),
-        );
+
+        for (const variant of variants) {
+          await applyVariant(page, variant);
+          if (scene.isFullLength) {
+            await extendViewportToContent(page);
+          }
+          const fileName = [
+            locale,
+            variant.colorScheme,
+            variant.viewport.width,
+            variant.textPercent,
+          ].join('-');
+          await writeFile(
+            `screenshots/${scene.name}/${fileName}.png`,
+            await waitForStableScreenshot(page),
+          );
+        }
       });
     }
   });
