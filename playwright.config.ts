@@ -27,7 +27,8 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       // Without a GPU, Chromium's GPU emulation is much slower than its software rasterizer.
-      args: ['--disable-gpu'],
+      // Phones draw text without hinting.
+      args: ['--disable-gpu', '--font-render-hinting=none'],
     },
   },
   projects: [

@@ -33,6 +33,10 @@ export async function setAirplaneMode(page: Page, isEnabled: boolean) {
     await page.context().unroute(`${PREVIEW_URL}/**`);
   }
   await page.context().setOffline(isEnabled);
+  // NetInfo listens for this event, which Chromium's network emulation does not always send.
+  await page.evaluate(
+    "navigator.connection.dispatchEvent(new Event('change'))",
+  );
 }
 
 function matchApiPath(pathname: string) {

@@ -21,11 +21,12 @@ export function FilterSheet({
         <>
           <Button
             variant="outline"
+            className="grow"
             label={t('announcements.filters.reset')}
             onPress={onReset}
           />
           <Button
-            className="flex-1"
+            className="grow-[20]"
             label={t('announcements.filters.showResults', {count: resultCount})}
             onPress={sheetProps.onClose}
           />

@@ -40,7 +40,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`min-h-[54px] flex-row items-center justify-center gap-2 rounded-full px-5 py-2 active:opacity-70 ${classes} ${opacityClass} ${className}`}>
+      className={`min-h-[54px] max-w-full flex-row items-center justify-center gap-2 rounded-[27px] px-5 py-2 active:opacity-70 ${classes} ${opacityClass} ${className}`}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[tone]} />}
       {leadingIcon && !isBusy && (
         <Icon name={leadingIcon} size={20} color={tone} />

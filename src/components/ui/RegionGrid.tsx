@@ -6,7 +6,10 @@ import {getShortRegionName, sortRegionsByName} from '../../utils/regions';
 import {Chip} from './Chip';
 
 // Minimum widths, so that a cell grows and wraps when the text is enlarged.
-const CELL_WIDTH_CLASSES = {ko: 'min-w-[25%]', en: 'min-w-[33%]'};
+const CELL_WIDTH_CLASSES = {
+  ko: 'min-w-[25%]',
+  en: 'min-w-[50%] min-[380px]:min-w-[33%]',
+};
 
 interface RegionGridProps {
   selectedCodes: readonly string[];

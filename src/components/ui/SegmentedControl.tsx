@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             hitSlop={{top: 6, bottom: 6}}
             onPress={() => onChange(value)}
-            className={`min-h-9 grow items-center justify-center rounded-full px-1.5 py-1 active:opacity-70 ${backgroundClass}`}>
+            className={`min-h-9 grow items-center justify-center rounded-full px-1 py-1 active:opacity-70 ${backgroundClass}`}>
             <AppText variant="label" tone={isSelected ? 'heading' : 'muted'}>
               {label}
             </AppText>

@@ -90,7 +90,9 @@ export function Sheet({
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             className="absolute bottom-0 left-0 right-0 bg-surface"
             style={{paddingBottom: insets.bottom}}>
-            <View className="flex-row gap-2 px-5 pb-4 pt-2">{footer}</View>
+            <View className="flex-row flex-wrap gap-2 px-5 pb-4 pt-2">
+              {footer}
+            </View>
           </View>
         )}
       </View>

@@ -1,6 +1,8 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
-import {AppText} from './AppText';
+import {Text, View} from 'react-native';
+
+// The header does not scroll, so a fully scaled title would take the content's space.
+const MAX_TITLE_FONT_SCALE = 1.3;
 
 interface TabHeaderProps {
   title: string;
@@ -10,17 +12,16 @@ interface TabHeaderProps {
 
 export function TabHeader({title, children}: TabHeaderProps) {
   return (
-    <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-x-2 px-5 pb-2 pt-3">
-      <AppText
+    <View className="min-h-16 flex-row items-center gap-2 px-5 pb-2 pt-3">
+      <Text
         role="heading"
-        variant="title"
-        tone="heading"
         numberOfLines={1}
         adjustsFontSizeToFit
-        className="py-[5px]">
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        className="flex-1 font-strong text-[22px] text-heading min-[360px]:text-[26px]">
         {title}
-      </AppText>
-      <View className="flex-row gap-2">{children}</View>
+      </Text>
+      {children}
     </View>
   );
 }
