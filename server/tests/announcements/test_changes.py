@@ -1,11 +1,13 @@
 import asyncio
 import json
+from unittest.mock import AsyncMock
 
 import pytest
 from websockets.asyncio.client import connect
 
-from app.announcements.changes import open_change_feed
+from app.announcements.changes import ChangeFeed, open_change_feed, send_changes
 from app.main import create_app
+from app.scheduling import run_in_background
 from dev.loopback import serve_on_loopback
 from tests.support.announcements import insert_announcement
 from tests.support.waiting import wait_until
@@ -38,6 +40,17 @@ async def test_sends_a_message_after_a_commit(proxied_settings, database_proxy, 
         await insert_announcement(context)
 
         assert await receive_message(websocket) == {"type": "changed"}
+
+
+async def test_coalesces_a_burst_of_changes_into_one_message():
+    feed, websocket = ChangeFeed(), AsyncMock()
+    with feed.open_subscription() as event:
+        async with run_in_background(send_changes(websocket, event)):
+            for _ in range(20):
+                feed.publish_change()
+            await wait_until(lambda: not event.is_set())
+
+    assert websocket.send_json.await_count == 1
 
 
 async def test_reports_a_commit_that_happened_while_disconnected(

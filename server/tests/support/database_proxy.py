@@ -41,7 +41,7 @@ class DatabaseProxy:
             client_writer.transport.abort()
 
     async def _relay_connection(self, client_reader, client_writer):
-        database_reader, database_writer = await asyncio.open_connection(*self._database_address)
+        database_reader, database_writer = await connect_to_database(*self._database_address)
         try:
             await asyncio.gather(
                 copy_stream(client_reader, database_writer),
@@ -49,6 +49,12 @@ class DatabaseProxy:
             )
         finally:
             database_writer.transport.abort()
+
+
+async def connect_to_database(host, port):
+    if host.startswith("/"):
+        return await asyncio.open_unix_connection(f"{host}/.s.PGSQL.{port}")
+    return await asyncio.open_connection(host, port)
 
 
 async def copy_stream(reader, writer):
