@@ -12,9 +12,10 @@ from app.announcements.enums import AnnouncementStatus
 from app.announcements.models import Announcement
 from app.announcements.status import derive_status
 from app.clock import to_korean_date
+from app.database import acquire_transaction_lock
 from app.devices.enums import Platform
 from app.devices.models import Device
-from app.notifications.matching import build_match_condition
+from app.notifications.matching import build_match_condition, build_region_condition
 from app.notifications.models import EnqueuedAnnouncement, OutboxEntry, PushState
 
 FINISHED_ENTRY_RETENTION = timedelta(days=14)
