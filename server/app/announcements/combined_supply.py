@@ -15,6 +15,7 @@ from app.announcements.unit_matching import (
 from app.collector.supply import assign_location
 from app.regions.matching import locate_name
 
+LETTERED_TYPE_PATTERN = re.compile(r"[1-9]\d+ ?[A-Za-z]")
 CATEGORY_SEPARATOR_PATTERN = re.compile(r", (?![^(]*\))")
 
 
@@ -59,12 +60,9 @@ def combine_complex(
         return source_units
     if not any(unit.unit_type or unit.exclusive_area_m2 for unit in source_units):
         return remove_repeated_counts(candidates)
-    # LH's API labels some types with internal codes, which leaves only the area to compare.
-    shares_types = any(has_same_type(unit, other) for unit in source_units for other in candidates)
-    is_same_home = has_same_type if shares_types else has_same_area
     units, joined_units = [], []
     for unit in source_units:
-        matches = find_matching_units(unit, candidates, is_same_home)
+        matches = find_pdf_units(unit, candidates)
         joined_units += matches
         if has_exact_amounts(unit) or not any(map(has_amounts, matches)):
             units.append(unit)
@@ -74,6 +72,22 @@ def combine_complex(
     return units + [
         remove_count(unit) for unit in candidates if has_amounts(unit) and unit not in joined_units
     ]
+
+
+def find_pdf_units(unit: SupplyUnit, candidates: list[SupplyUnit]) -> list[SupplyUnit]:
+    """Compare areas where one side has an internal code, or a size without a letter."""
+    if any(has_same_type(unit, candidate) for candidate in candidates):
+        return find_matching_units(unit, candidates)
+    comparable_units = [
+        candidate
+        for candidate in candidates
+        if not (has_lettered_type(unit) and has_lettered_type(candidate))
+    ]
+    return find_matching_units(unit, comparable_units, has_same_area)
+
+
+def has_lettered_type(unit: SupplyUnit) -> bool:
+    return bool(LETTERED_TYPE_PATTERN.match(unit.unit_type or ""))
 
 
 def has_exact_amounts(unit: SupplyUnit) -> bool:

@@ -10,6 +10,7 @@ GENERIC_NAME_PATTERN = re.compile(
     r"(?:경기)?행복주택|(?:국민|영구|통합공공|공공)임대(?:주택)?|장기전세(?:주택)?"
     r"|아파트|블록|블럭|BL|단지|지구|(?<!\d)-|[^\w-]"
 )
+TYPE_NOISE_PATTERN = re.compile(r"\(([A-Z]\d?)\)|\(.*?\)|형|㎡|타입|TYPE")
 TYPE_CODE_PATTERN = re.compile(r"(?:0*(\d{2,})(?:\.\d+)?)?-?(?:([A-Z]+)-?(\d?))?")
 APPLICANT_GROUP_PATTERN = re.compile(r"대학생|청년|신혼|한부모|고령|주거급여|근로자|창업|기숙사")
 ACCESSIBLE_UNIT_PATTERN = re.compile(r"(?<!비)주거약자(?!용?외)")
@@ -61,7 +62,7 @@ def is_either_contained(first_name: str, second_name: str) -> bool:
 
 def parse_type_codes(unit_type: str | None) -> frozenset[str]:
     """Expand a label to single types: `24A,B` and `24AB` both give 24A and 24B."""
-    label = re.sub(r"\(.*?\)", "", remove_whitespace(unit_type or "")).upper()
+    label = TYPE_NOISE_PATTERN.sub(r"\1", remove_whitespace(unit_type or "").upper())
     codes: set[str] = set()
     size = ""
     for number, letters, suffix in TYPE_CODE_PATTERN.findall(label):

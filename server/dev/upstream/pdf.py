@@ -4,9 +4,10 @@ from collections.abc import Sequence
 from datetime import date, datetime, time
 from itertools import groupby
 from pathlib import Path
+from typing import cast
 
 from fpdf import FPDF, FontFace
-from fpdf.enums import TableSpan, WrapMode, XPos, YPos
+from fpdf.enums import TableSpan, XPos, YPos
 
 from app.announcements.content import (
     AnnouncementContent,
@@ -70,17 +71,16 @@ class AnnouncementPdf(FPDF):
         self.set_font_size(TABLE_FONT_SIZE)
         with self.table(
             col_widths=column_widths,
+            first_row_as_headings=bool(header_rows),
             num_heading_rows=len(header_rows),
             headings_style=FontFace(fill_color=HEADER_FILL_COLOR),
             line_height=4.5,
             padding=1.2,
             text_align="CENTER",
-            wrapmode=WrapMode.WORD,
         ) as table:
             for row in [*header_rows, *body_rows]:
-                table_row = table.row()
-                for cell in row:
-                    table_row.cell(cell)
+                # fpdf2 documents TableSpan as a cell value, but annotates cells as str.
+                table.row(cast(list[str], row))
         self.ln(4)
 
 
@@ -112,7 +112,7 @@ def write_supply_section(pdf: AnnouncementPdf, units: list[SupplyUnit]) -> None:
     top_header: TableRow = ["단지명", "공급형", "공급대상", "전용\n면적\n(㎡)", "모집\n호수"]
     top_header += [amount_label, LEFT, LEFT]
     bottom_header: TableRow = [*[ABOVE] * 5, "계", "계약금", "잔금"]
-    column_widths = [26, 15, 24, 13, 10, 17, 15, 17]
+    column_widths = [26, 14, 30, 12, 10, 16, 15, 16]
     if has_rent:
         top_header += ["월임대료\n(원)", "최대전환시 임대조건", LEFT]
         bottom_header += [ABOVE, "보증금\n(천원)", "월임대료\n(원)"]

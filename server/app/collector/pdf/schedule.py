@@ -118,7 +118,10 @@ def find_step_cells(table: Table) -> list[StepCell]:
         labels, cells = read_labels(row), list_distinct_cells(row)
         if len(labels) < len(cells) and classify_step(labels[:1]):
             row_cells.append(StepCell(cells[len(labels)].spaced_text, labels, [], []))
-    step_cells = row_cells if len(row_cells) > 1 else list(find_column_step_cells(table))
+    column_cells = [
+        cell for cell in find_column_step_cells(table) if classify_step(cell.step_labels)
+    ]
+    step_cells = row_cells if len(row_cells) > 1 or not column_cells else column_cells
     return [
         cell for cell in step_cells if not EXCLUDED_LABEL_PATTERN.search(" ".join(cell.step_labels))
     ]

@@ -19,13 +19,15 @@ UNINFORMATIVE_TARGET_PATTERN = re.compile(r"해당|공통|추가|기타|대상�
 
 
 def read_remarks(cell: Cell) -> list[str]:
-    texts = [
-        REMARK_LABEL_PATTERN.sub("", paragraph.text.strip("<>"))
-        for paragraph in cell.paragraphs
-        if paragraph is cell.paragraphs[0] or paragraph.marker in ("•", "·")
-    ]
-    sentences = [simplify_sentence(text, MAX_NOTE_LENGTH) for text in texts]
-    return [text for text in sentences if text and not UNINFORMATIVE_REMARK_PATTERN.search(text)]
+    """Return the first informative paragraph, and the later ones at the same list level."""
+    remarks = []
+    for paragraph in cell.paragraphs:
+        text = REMARK_LABEL_PATTERN.sub("", paragraph.text.strip("<>"))
+        sentence = simplify_sentence(text, MAX_NOTE_LENGTH)
+        is_aside = paragraph.is_footnote and paragraph is not cell.paragraphs[0]
+        if sentence and not is_aside and not UNINFORMATIVE_REMARK_PATTERN.search(sentence):
+            remarks.append((paragraph.marker, sentence))
+    return [sentence for marker, sentence in remarks if marker == remarks[0][0]]
 
 
 def read_target(label_cells: list[Cell]) -> str | None:

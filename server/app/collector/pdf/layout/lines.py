@@ -3,9 +3,9 @@
 import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from itertools import pairwise
 from operator import attrgetter
-
-from pdfplumber.utils import cluster_objects
+from statistics import median_low
 
 from app.collector.pdf.layout.pages import Character
 from app.text import clean_text
@@ -35,7 +35,7 @@ class TextLine:
 
 def build_lines(characters: Sequence[Character], page_number: int) -> list[TextLine]:
     lines = []
-    for cluster in cluster_objects(list(characters), attrgetter("baseline"), BASELINE_TOLERANCE):
+    for cluster in group_by_baseline(characters):
         ordered = sorted(cluster, key=attrgetter("left"))
         visible = [character for character in ordered if not character.text.isspace()]
         text = normalize_text(concatenate_characters(ordered))
@@ -55,8 +55,18 @@ def build_lines(characters: Sequence[Character], page_number: int) -> list[TextL
     return lines
 
 
-def concatenate_characters(characters: Iterable[Character]) -> str:
+def group_by_baseline(characters: Sequence[Character]) -> list[list[Character]]:
+    groups: list[list[Character]] = []
+    for character in sorted(characters, key=attrgetter("baseline")):
+        if not groups or character.baseline - groups[-1][-1].baseline > BASELINE_TOLERANCE:
+            groups.append([])
+        groups[-1].append(character)
+    return groups
+
+
+def concatenate_characters(characters: Sequence[Character]) -> str:
     """Insert a space at each gap, and drop the copies that simulate bold or outlined type."""
+    letter_spacing = measure_letter_spacing(characters)
     text = ""
     previous: Character | None = None
     for character in characters:
@@ -69,12 +79,18 @@ def concatenate_characters(characters: Iterable[Character]) -> str:
             and character.left - previous.left < OVERPRINT_TOLERANCE
         )
         gap = character.left - previous.right if previous else 0
-        if gap > character.height * WORD_GAP_TO_HEIGHT_RATIO:
+        if gap - letter_spacing > character.height * WORD_GAP_TO_HEIGHT_RATIO:
             text += " "
         if not is_overprint:
             text += character.text
         previous = character
     return text
+
+
+def measure_letter_spacing(characters: Sequence[Character]) -> float:
+    """Justified and letter-spaced text has a gap after every character, even inside a number."""
+    gaps = [second.left - first.right for first, second in pairwise(characters)]
+    return max(median_low(gaps), 0) if len(gaps) > 1 else 0
 
 
 def normalize_text(text: str) -> str:

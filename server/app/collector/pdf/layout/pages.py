@@ -5,7 +5,7 @@ that GH and LH use writes thousands of drawing objects a page.
 """
 
 from collections.abc import Iterator
-from ctypes import c_double, c_float, c_int
+from ctypes import c_double, c_float, c_int, c_uint
 from dataclasses import dataclass
 from typing import NamedTuple
 
@@ -14,6 +14,7 @@ import pypdfium2.raw as pdfium_c
 
 from app.collector.pdf.limits import MAX_PAGE_COUNT, MAX_PDF_BYTES, UnreadablePdfError
 
+RECTANGLE_CORNER_COUNT = 4
 # All distances are in points.
 MAX_RULE_THICKNESS = 2
 MAX_RULE_SLOPE_OFFSET = 0.3
@@ -118,8 +119,19 @@ def read_rules(path: pdfium.PdfObject, page_matrix: pdfium.PdfMatrix) -> list[Bo
     if not is_stroked.value:
         bounds = Box(*parent_matrix.on_rect(*path.get_bounds()))
         return [bounds] if get_thickness(bounds) <= MAX_RULE_THICKNESS else []
+    if is_highlight_frame(path):
+        return []
     segments = read_straight_segments(path, path.get_matrix().multiply(parent_matrix))
     return [box for box in segments if get_thickness(box) <= MAX_RULE_SLOPE_OFFSET]
+
+
+def is_highlight_frame(path: pdfium.PdfObject) -> bool:
+    """Authors draw red frames over columns by hand, and one that is offset would split a number."""
+    if pdfium_c.FPDFPath_CountSegments(path.raw) < RECTANGLE_CORNER_COUNT:
+        return False
+    red, green, blue, alpha = c_uint(), c_uint(), c_uint(), c_uint()
+    pdfium_c.FPDFPageObj_GetStrokeColor(path.raw, red, green, blue, alpha)
+    return red.value > 2 * max(green.value, blue.value)
 
 
 def read_straight_segments(path: pdfium.PdfObject, matrix: pdfium.PdfMatrix) -> Iterator[Box]:

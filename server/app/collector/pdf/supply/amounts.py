@@ -24,6 +24,8 @@ def read_price(row: list[Cell], columns: list[Column]) -> UnitPrice:
     installments = read_amounts(row, columns, Role.INSTALLMENT)
     if not is_plausible(totals, total_role) or (rents and not is_plausible(rents, Role.RENT)):
         return UnitPrice()
+    if has_unreadable_rent(columns):
+        return UnitPrice()
     if len(installments) > 1 and sum(amount or 0 for amount in installments) != totals[0]:
         return UnitPrice()
     if total_role is Role.SALE_PRICE:
@@ -37,10 +39,21 @@ def read_amounts(row: list[Cell], columns: list[Column], role: Role) -> list[int
         row[column.index]: column.krw_per_unit for column in select_columns(columns, role)
     }
     return [
-        parse_amount(cell.spaced_text, krw_per_unit)
+        parse_amount(get_amount_text(cell), krw_per_unit)
         for cell, krw_per_unit in units_by_cell.items()
         if not ABSENT_AMOUNT_PATTERN.fullmatch(cell.compact_text)
     ]
+
+
+def get_amount_text(cell: Cell) -> str:
+    """Thousands separators prove that digits belong together, despite gaps or a line break."""
+    return cell.compact_text if cell.lines and "," in cell.lines[0].text else cell.spaced_text
+
+
+def has_unreadable_rent(columns: list[Column]) -> bool:
+    """A deposit without the rent that the table mentions would look like a rent-free home."""
+    mentions_rent = any("임대료" in "".join(column.path) for column in columns)
+    return mentions_rent and not select_columns(columns, Role.RENT)
 
 
 def is_plausible(amounts: list[int | None], role: Role) -> bool:

@@ -6,7 +6,9 @@ from app.announcements.content import SupplyUnit
 from app.announcements.unit_matching import find_applicant_groups
 
 EXCLUDED_CAPTION_PATTERN = re.compile(
-    r"예\s*시|상한|할증|(?:정정|변경)\s*전(?![가-힣])|당\s*초|(?:증액|감액|최대\s*전환)\s*시"
+    r"예\s*시|상한|할증|(?:정정|변경)\s*전(?![가-힣])"
+    # In a full sentence, these words are a remark on the previous table.
+    r"|(?:당\s*초|(?:증액|감액|(?<!분양)전환)\s*(?:시|후|임대))(?!.*다\.)"
 )
 UNIT_TYPE_PATTERN = re.compile(r"[【\[<(]\s*(\d{2,3}[A-Z][A-Z0-9,/ ]*|\d{2,3})\s*형?\s*[】\]>)]")
 GENERIC_WORD_PATTERN = re.compile(

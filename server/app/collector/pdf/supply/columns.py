@@ -30,18 +30,22 @@ ROLE_PATTERNS = (
     # Conversions between deposit and rent, caps, examples and superseded values.
     (
         Role.IGNORED,
-        r"(?<!분양)전환|최대|최소|추가납부|증액|감액|증감|한도|상한|하한|할증|예시|가정\)",
+        r"(?<!분양)전환(?!전)|최대|최소|추가납부|증액|감액|증감|한도|상한|하한|할증|예시|가정\)",
     ),
-    (Role.IGNORED, r"정정전|변경전|당초|시세|감정|확장|옵션|관리비|부가세(?!포함|별도)"),
+    (
+        Role.IGNORED,
+        r"정정전|변경전|당초|시세|감정|확장|옵션|관리비(?!별도|제외)|부가세(?!포함|별도)",
+    ),
     (Role.INSTALLMENT, r"계약금|중도금|잔금|융자금"),
     (Role.IGNORED, r"(?:연|년|연간|년간|총)임대료|임대료.*(?:[년연]\)|총액)"),
     (Role.DEPOSIT, r"(?:보증금|전세금)(?!.*임대료)"),
     (Role.RENT, r"(?:^|>)(?![^>]*보증금)[^>]*(?:임대료|월세)"),
     (Role.SALE_PRICE, r"(?:주택가격|분양가|공급금액|공급가격|예정가격)[^>]*(?:>[합총]?계)?$"),
     (Role.AREA, r"전용(?:면적)?(?:\([^>]*\))?$"),
+    (Role.IGNORED, r"건설|기존|대기|현재|공고일"),
     (
         Role.IGNORED,
-        r"건설|기존|대기|현재|차후|총세대|단지규모|(?<!계)층|면적|(?:^|>)공가[^>]*$|잔여예비|비고",
+        r"차후|총세대|단지규모|(?<!계)층|면적|(?:^|>)공가[^>]*$|잔여예비|비고",
     ),
     (
         Role.COUNT,
@@ -71,14 +75,18 @@ class Column:
     role: Role
     path: HeaderPath
     group: str
-    """The applicant category in the header above an amount, such as 가군. Often empty."""
+    """The applicant category in the header of an amount, such as 가군. Often empty."""
     krw_per_unit: int
 
 
 def classify_columns(table: DataTable) -> list[Column]:
+    is_for_sale = any("분양" in "".join(path) for path in table.header_paths)
     columns = []
     for index, path in enumerate(table.header_paths):
         role = refine_role(classify_header(path), [row[index].compact_text for row in table.rows])
+        # The reserve price of an auction is a sale price only if the table is about a sale.
+        if role is Role.SALE_PRICE and "예정가격" in "".join(path) and not is_for_sale:
+            role = Role.IGNORED
         krw_per_unit = find_money_unit(path, table.unit_note)
         columns.append(Column(index, role, path, get_column_group(path), krw_per_unit))
     return columns
@@ -109,8 +117,9 @@ def find_money_unit(path: HeaderPath, unit_note: str) -> int:
 
 
 def get_column_group(path: HeaderPath) -> str:
-    upper_labels = takewhile(lambda label: not AMOUNT_LABEL_PATTERN.search(label), path)
-    return " ".join(GENERIC_LABEL_PATTERN.sub("", label) for label in upper_labels).strip()
+    labels = list(takewhile(lambda label: not AMOUNT_LABEL_PATTERN.search(label), path))
+    labels += filter(CATEGORY_PATTERN.match, path[len(labels) + 1 :])
+    return " ".join(GENERIC_LABEL_PATTERN.sub("", label) for label in labels).strip()
 
 
 def select_columns(columns: list[Column], role: Role) -> list[Column]:

@@ -39,6 +39,7 @@ def read_data_tables(blocks: Sequence[Block]) -> list[DataTable]:
         if (
             previous_table is not None
             and previous_table is blocks[index - 1]
+            and not data_table.caption
             and has_same_columns(previous_table, table)
             and data_table.header_paths in ([], data_tables[-1].header_paths)
         ):
@@ -55,11 +56,15 @@ def split_header(table: Table, preceding_blocks: Sequence[Block]) -> DataTable |
     header_rows = list(takewhile(lambda row: not has_numeric_cell(row), table.rows))
     if len(header_rows) == len(table.rows) or len(header_rows) > MAX_HEADER_ROW_COUNT:
         return None
+    # A row that is one cell is the table's title or unit note, not the header of any column.
+    title_rows = [row for row in header_rows if row[0] is row[-1]]
+    titles = [paragraph for row in title_rows for paragraph in row[0].paragraphs]
     header_paths = [
         tuple(cell.compact_text for cell in list_distinct_cells(list(column)))
-        for column in zip(*header_rows, strict=True)
+        for column in zip(*(row for row in header_rows if row not in title_rows), strict=True)
     ]
-    return DataTable(*read_caption(preceding_blocks), header_paths, table.rows[len(header_rows) :])
+    caption, unit_note = read_caption([*preceding_blocks, *titles])
+    return DataTable(caption, unit_note, header_paths, table.rows[len(header_rows) :])
 
 
 def has_numeric_cell(row: list[Cell]) -> bool:

@@ -21,8 +21,8 @@ def parse_money_unit(text: str) -> int | None:
 
 def parse_amount(text: str, krw_per_unit: int) -> int | None:
     """Return a positive amount in won. A unit in `text` overrides `krw_per_unit`."""
-    # A space between two digits can separate two amounts, so it is kept and fails the match.
-    amount_text = re.sub(r"(?<![0-9])\s+|\s+(?![0-9])", "", " ".join(text.split()))
+    # Any other space can separate two amounts, so it is kept and fails the match.
+    amount_text = re.sub(r"\s+(?=[백천만원])", "", text.strip())
     if krw_per_unit == 1 and re.fullmatch(r"[0-9.,]+", amount_text):
         # The won has no fractions, so the period is a mistyped thousands separator.
         amount_text = amount_text.replace(".", ",")

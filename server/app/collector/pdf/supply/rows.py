@@ -7,6 +7,7 @@ from app.announcements.content import SupplyUnit
 from app.collector.pdf.layout.tables import Cell
 from app.collector.pdf.supply.amounts import read_price
 from app.collector.pdf.supply.columns import (
+    CATEGORY_PATTERN,
     TOTAL_PATTERN,
     Column,
     Role,
@@ -65,7 +66,7 @@ def is_unit_row(row: list[Cell], columns: list[Column]) -> bool:
 
 def group_amount_columns(columns: list[Column]) -> dict[str, list[Column]]:
     groups = dict.fromkeys(column.group for column in select_columns(columns, Role.DEPOSIT))
-    if len(groups) < 2:
+    if len(groups) < 2 and not any(map(CATEGORY_PATTERN.match, groups)):
         return {"": columns}
     return {
         group: [column for column in columns if column.group == group or column.group not in groups]

@@ -40,7 +40,9 @@ def extract_supply_units(blocks: Sequence[Block]) -> list[SupplyUnit]:
             price_tables.append(UnitTable(table, units))
         elif any(unit.units or (unit.unit_type and unit.exclusive_area_m2) for unit in units):
             count_tables.append(UnitTable(table, units))
-    return join_counts(merge_tables(price_tables), merge_tables(count_tables))
+    # A rental that can be bought later also prints a house price, which is not on offer now.
+    rent_tables = [table for table in price_tables if any(unit.deposit_krw for unit in table.units)]
+    return join_counts(merge_tables(rent_tables or price_tables), merge_tables(count_tables))
 
 
 def read_labelled_units(table: DataTable) -> list[SupplyUnit]:
