@@ -15,7 +15,8 @@ from app.notifications.outbox import enqueue_pushes, is_closed
 
 # Regions depend on the detail, so a push waits this long for it before it relies on the title.
 DETAIL_TIMEOUT = timedelta(minutes=30)
-COLLECTED_FIELDS = tuple(Announcement.model_fields.keys() - {"pdf_content", "updated_at"})
+# The PDF job and `save_announcement` write the other fields.
+COLLECTED_FIELDS = Announcement.model_fields.keys() - {"pdf_content", "lowest_prices", "updated_at"}
 
 
 async def publish_announcement(

@@ -46,10 +46,8 @@ async def store_refresh(
         await lock_announcements(session)
         now = context.clock()
         post = await session.get_one(SourcePost, (due_post.source_name, due_post.source_id))
-        # LH answers with empty data sets instead of an error for a post that it cannot find.
-        if detail and (detail != PostDetail() or post.detail is None):
-            post.detail = detail
-        post.failure_count = post.failure_count + 1 if error else 0
+        post.detail = detail or post.detail
+        post.failure_count = 0 if detail else post.failure_count + 1
         announcement = await publish_announcement(session, post.announcement_id, now)
         is_active = post.is_listed and announcement is not None and not is_closed(announcement, now)
         post.refresh_at = get_next_refresh_time(post, is_active, now)

@@ -123,6 +123,14 @@ async def test_pushes_to_regions_that_a_late_detail_adds(collector, sites, clock
     assert await collector.list_pushed_ids(HANAM_TOKEN) == ["gh-1"]
 
 
+async def test_holds_push_while_lh_detail_is_empty(collector, sites):
+    sites.lh_rows, sites.lh_detail, sites.lh_supply_rows = [build_lh_row()], {}, []
+
+    await collector.run_jobs("lh")
+
+    assert await collector.list_pushed_ids(TOKEN) == []
+
+
 async def test_does_not_publish_post_in_another_province(collector, sites):
     sites.lh_rows = [build_lh_row()]
     sites.lh_detail = build_lh_detail(address="광주광역시 북구 용봉동")

@@ -1,12 +1,11 @@
 from datetime import date
 
-import httpx
 import pytest
 
 from app.health.schemas import ComponentState
-from tests.collector.support.api_replies import build_lh_row, render_lh_reply
+from tests.collector.support.api_replies import build_lh_row
 from tests.collector.support.gh_pages import GhPost
-from tests.collector.support.sites import GH_DETAIL, LH_SUPPLY
+from tests.collector.support.sites import GH_DETAIL
 from tests.notifications.support import SUWON
 
 
@@ -65,8 +64,7 @@ async def test_takes_later_deadline_at_midnight_while_row_is_open(collector, sit
 async def test_keeps_stored_detail_when_lh_returns_empty_data_sets(collector, sites, clock):
     sites.lh_rows = [build_lh_row()]
     await collector.run_jobs("lh")
-    sites.lh_detail = {}
-    sites.overrides[LH_SUPPLY] = lambda: httpx.Response(200, content=render_lh_reply())
+    sites.lh_detail, sites.lh_supply_rows = {}, []
     clock.advance_time(hours=1)
 
     await collector.run_jobs("lh")

@@ -7,7 +7,7 @@ from app.collector.posts import ListPage, ListRow, PostDetail
 
 
 class Source(Protocol):
-    """One list of posts. Both methods raise `UpstreamError` instead of returning nothing."""
+    """One list of posts. A failed request raises `UpstreamError`; it is never an empty result."""
 
     @property
     def name(self) -> str:
@@ -16,4 +16,5 @@ class Source(Protocol):
     async def fetch_list_page(self, page_number: int, since: date, today: date) -> ListPage:
         """Fetch one page, counted from 1, of the posts dated from `since`."""
 
-    async def fetch_detail(self, row: ListRow) -> PostDetail: ...
+    async def fetch_detail(self, row: ListRow) -> PostDetail | None:
+        """Return None if the source answers that it has no detail for the post."""

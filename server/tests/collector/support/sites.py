@@ -23,6 +23,7 @@ class FakeSites:
         self.gh_posts = []
         self.lh_rows = []
         self.lh_detail = build_lh_detail()
+        self.lh_supply_rows = [build_lh_supply_row()]
         self.myhome_rows = []
         # Maps a URL fragment to a function that returns the response instead.
         self.overrides = {}
@@ -48,7 +49,7 @@ class FakeSites:
             "/sb/sr/": lambda _: render_list_page([]),
             LH_LIST: self.render_lh_list,
             LH_DETAIL: lambda _: render_lh_reply(**self.lh_detail),
-            LH_SUPPLY: lambda _: render_lh_reply(dsList01=[build_lh_supply_row()]),
+            LH_SUPPLY: lambda _: render_lh_reply(dsList01=self.lh_supply_rows),
             MYHOME_LIST: self.render_myhome_list,
             "/HWSPR02/": lambda _: render_myhome_reply([], total_count=0),
         }

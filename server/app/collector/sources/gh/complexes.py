@@ -42,16 +42,20 @@ def parse_complex(tab: Tag, posted_date: date) -> Complex:
     fields = read_fields(tab)
     name = fields.get("지구명", "")
     location = locate_complex(name, fields.get("소재지", ""))
-    units = [parse_unit_row(table_row, name) for table_row in tab.select("tr.tb_house_con")]
+    units = [unit for table in tab.find_all("table") for unit in parse_unit_table(table, name)]
     entries = [parse_schedule_item(item, name, posted_date) for item in tab.select("li.mt5")]
     return Complex(
         location, [assign_location(unit, location) for unit in units], list(filter(None, entries))
     )
 
 
-def parse_unit_row(table_row: Tag, complex_name: str) -> SupplyUnit:
-    table = table_row.find_parent("table") or table_row
+def parse_unit_table(table: Tag, complex_name: str) -> list[SupplyUnit]:
     headers = [read_label(header) for header in table.find_all("th")]
+    table_rows = table.find_all("tr", class_="tb_house_con")
+    return [parse_unit_row(table_row, headers, complex_name) for table_row in table_rows]
+
+
+def parse_unit_row(table_row: Tag, headers: list[str], complex_name: str) -> SupplyUnit:
     values = [read_text(cell) for cell in table_row.find_all("td")]
     # With merged cells the columns cannot be identified, so the figures stay unknown.
     cells = dict(zip(headers, values, strict=True)) if len(headers) == len(values) else {}

@@ -33,8 +33,9 @@ class LhSource:
         }
         return parse_list_reply(await self.gateway.fetch_reply(LIST_PATH, params))
 
-    async def fetch_detail(self, row: ListRow) -> PostDetail:
+    async def fetch_detail(self, row: ListRow) -> PostDetail | None:
         await asyncio.sleep(1 / MAX_REQUESTS_PER_SECOND)
         detail_body = await self.gateway.fetch_reply(DETAIL_PATH, row.detail_params)
         supply_body = await self.gateway.fetch_reply(SUPPLY_PATH, row.detail_params)
-        return parse_detail_replies(detail_body, supply_body, self.gateway.base_url)
+        detail = parse_detail_replies(detail_body, supply_body, self.gateway.base_url)
+        return None if detail == PostDetail() else detail

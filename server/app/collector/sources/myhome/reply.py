@@ -1,5 +1,6 @@
 """Parses the replies of 마이홈's rental and sale APIs, which have one record per complex."""
 
+import unicodedata
 from dataclasses import dataclass
 
 import httpx
@@ -48,7 +49,7 @@ SUCCESS_CODE = "00"
 NO_DATA_CODE = "03"
 # Only the sale API's records lack `suplyTyNm` and the rent fields.
 SALE_TYPE_NAME = "분양주택"
-PROVIDER_BY_NAME = {"한국토지주택공사": "LH", "경기주택도시공사": "GH"}
+NAMES_BY_PROVIDER = {"LH": ("LH", "한국토지주택공사"), "GH": ("GH", "경기주택도시공사")}
 SITE_AND_ID_PARAM_BY_PROVIDER = {"LH": (Site.LH, "panId"), "GH": (Site.GH, "pbancNo")}
 
 
@@ -84,8 +85,7 @@ def group_records(records: list[Record]) -> ListPage:
 def parse_post(records: list[Record]) -> ListRow:
     record = records[0]
     title = require_text("pblancNm", clean_text(record["pblancNm"]))
-    provider_name = require_text("suplyInsttNm", record["suplyInsttNm"])
-    provider = PROVIDER_BY_NAME.get(provider_name, provider_name)
+    provider = normalize_provider(require_text("suplyInsttNm", record["suplyInsttNm"]))
     type_name = record["suplyTyNm"] or ("" if "rentGtn" in record else SALE_TYPE_NAME)
     url = parse_web_url(record["url"]) or parse_web_url(record["pcUrl"])
     if url is None:
@@ -104,6 +104,15 @@ def parse_post(records: list[Record]) -> ListRow:
         linked_ids=find_linked_ids(provider, url, record["beforePblancId"]),
         embedded_detail=parse_detail(records),
     )
+
+
+def normalize_provider(name: str) -> str:
+    """A copy merges with the provider's own post only if both spell the provider alike."""
+    normalized_name = unicodedata.normalize("NFKC", name).upper()
+    for provider, names in NAMES_BY_PROVIDER.items():
+        if normalized_name.startswith(names):
+            return provider
+    return name
 
 
 def find_linked_ids(provider: str, url: httpx.URL, previous_id: str) -> list[PostId]:

@@ -31,6 +31,11 @@ def test_marks_amounts_as_minimums():
     ]
 
 
+@pytest.mark.parametrize("name", ["lh", "LH.", "ＬＨ", "한국토지주택공사 경기남부지역본부"])
+def test_normalizes_provider_name(name):
+    assert parse_post([build_myhome_row(suplyInsttNm=name)]).provider == "LH"
+
+
 def test_reads_zero_as_unknown():
     record = build_myhome_row(signguNm="", hsmpNm="", sumSuplyCo=0, rentGtn=0, mtRntchrg=0)
 
