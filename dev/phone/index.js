@@ -9,10 +9,9 @@ import {configureApi} from '../../src/api/client';
 import {App} from '../../src/App';
 import {createPhonePushService} from './createPhonePushService';
 
-configureApi(Config.API_BASE_URL);
+const apiBaseUrl = Config.API_BASE_URL || 'http://127.0.0.1:8000';
+configureApi(apiBaseUrl);
 
-const adapters = createNativeAdapters(
-  createPhonePushService(Config.API_BASE_URL),
-);
+const adapters = createNativeAdapters(createPhonePushService(apiBaseUrl));
 
 AppRegistry.registerComponent(appName, () => () => <App adapters={adapters} />);
