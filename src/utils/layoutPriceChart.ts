@@ -2,6 +2,8 @@ import type {MonthlyMedian} from '../types/price.types';
 
 // Keeps the axis range above zero when all medians are equal.
 const RANGE_MARGIN_RATIO = 0.01;
+// Multiples of a power of ten whose halves are round too. The last one fits any range.
+const STEP_FACTORS = [2, 4, 6, 10, 20];
 
 /** `x` and `y` are percentages of the plot's size, from its top left corner. */
 export interface ChartPoint {
@@ -23,9 +25,12 @@ function calculateAxis(values: number[]): {middle: number; step: number} {
   const minimum = Math.min(...values) * (1 - RANGE_MARGIN_RATIO);
   const maximum = Math.max(...values) * (1 + RANGE_MARGIN_RATIO);
   const unit = 10 ** Math.floor(Math.log10((maximum - minimum) / 2));
-  const lowest = Math.floor(minimum / unit) * unit;
-  const step = Math.ceil((maximum - lowest) / 2 / unit) * unit;
-  return {middle: lowest + step, step};
+  const axes = STEP_FACTORS.map(factor => {
+    const step = factor * unit;
+    const lowest = Math.floor(minimum / (step / 2)) * (step / 2);
+    return {middle: lowest + step, step};
+  });
+  return axes.filter(({middle, step}) => middle + step >= maximum)[0];
 }
 
 /** `medians` is oldest first, and at least one has a value. */

@@ -42,7 +42,7 @@ function ComplexRow({transaction}: {transaction: Transaction}) {
         transaction={transaction}
         title={complexName}
         titleCaption={neighborhood}
-        amountCaption={formatDate(transaction.dealDate, 'monthDay')}
+        amountCaption={formatDate(transaction.dealDate, 'monthDayWeekday')}
       />
     </Pressable>
   );

@@ -20,7 +20,7 @@ function MonthGrid({selectedMonth, onChange}: MonthGridProps) {
   return (
     <View className="-m-1 flex-row flex-wrap">
       {listPriceMonths(useToday()).map(month => (
-        <View key={month} className="min-w-[33%] max-w-full grow p-1">
+        <View key={month} className="min-w-[33.3%] max-w-full grow p-1">
           <Chip
             isCompact
             role="radio"

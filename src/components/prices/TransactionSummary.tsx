@@ -6,9 +6,8 @@ import {formatAreaAndFloor} from '../../utils/formatTransaction';
 import {AppText} from '../ui/AppText';
 import {Badge} from '../ui/Badge';
 
-// The trailing value moves to its own line when enlarged text makes it wider than half the row.
-const LINE_CLASSES = 'flex-row flex-wrap items-center gap-x-3';
-const LEADING_CLASSES = 'min-w-[50%] flex-1';
+// With enlarged text, the trailing value wraps to its own line.
+const LINE_CLASSES = 'flex-row flex-wrap items-start gap-x-3';
 
 interface TransactionSummaryProps {
   transaction: Transaction;
@@ -27,8 +26,7 @@ export function TransactionSummary({
   return (
     <View className="gap-0.5 py-3">
       <View className={LINE_CLASSES}>
-        <View
-          className={`flex-row flex-wrap items-center gap-x-1.5 ${LEADING_CLASSES}`}>
+        <View className="min-w-[50%] flex-1 flex-row flex-wrap items-center gap-x-1.5">
           <AppText variant="bodyStrong" tone="heading" className="shrink">
             {title}
           </AppText>
@@ -49,7 +47,7 @@ export function TransactionSummary({
         </AppText>
       </View>
       <View className={LINE_CLASSES}>
-        <AppText variant="caption" tone="muted" className={LEADING_CLASSES}>
+        <AppText variant="caption" tone="muted" className="shrink grow">
           {formatAreaAndFloor(transaction)}
         </AppText>
         <AppText variant="caption" tone="muted">

@@ -6,7 +6,7 @@ export const prices = {
   openComplexHint: '거래 내역을 열어요',
   floor: '{{floor}}층',
   basementFloor: '지하\u00a0{{floor}}층',
-  renewal: '갱신 계약',
+  renewal: '갱신',
   directDeal: '직거래',
   provisional: '아직 신고 기간이라 거래가 더 늘어날 수 있어요.',
   source: '국토교통부 아파트 실거래가 · {{date}} 기준',

@@ -45,7 +45,7 @@ it('shows the latest price, area and floor of each complex', async () => {
 
   await launchPrices();
 
-  await expectComplexRows(['38,000만원84.9m² (25.7 pyeong) · Floor 12']);
+  await expectComplexRows(['38,000만원84.9m² (25.7 pyeong) · 12F']);
 });
 
 it('lists complexes with one name in different neighborhoods separately', async () => {
