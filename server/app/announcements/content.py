@@ -2,6 +2,8 @@
 
 import datetime
 
+from pydantic import RootModel
+
 from app.announcements.enums import ScheduleStepKind
 from app.schemas import ApiModel
 
@@ -13,6 +15,9 @@ class UnitPrice(ApiModel):
     deposit_krw: int | None = None
     monthly_rent_krw: int | None = None
     sale_price_krw: int | None = None
+
+
+UnitPriceList = RootModel[list[UnitPrice]]
 
 
 class SupplyUnit(UnitPrice):

@@ -6,13 +6,13 @@ from sqlalchemy import Column, Text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field, SQLModel
 
-from app.announcements.content import AnnouncementContent
+from app.announcements.content import AnnouncementContent, UnitPriceList
 from app.announcements.enums import RegionScope, SourceStatus, SupplyType
 from app.database import PydanticJson, create_enum_type
 
 
 class Announcement(SQLModel, table=True):
-    """Write rows only through `app.announcements.store`, which maintains `updated_at`."""
+    """Write rows only through `app.announcements.store`, which maintains the last two fields."""
 
     __tablename__ = "announcements"
 
@@ -51,4 +51,8 @@ class Announcement(SQLModel, table=True):
         default=None, sa_column=Column(PydanticJson(AnnouncementContent))
     )
 
+    # Stored so that the list needs neither content column, which can hold hundreds of rows.
+    lowest_prices: UnitPriceList = Field(
+        default=UnitPriceList([]), sa_column=Column(PydanticJson(UnitPriceList), nullable=False)
+    )
     updated_at: datetime = Field(index=True)

@@ -2,6 +2,8 @@
 
 from datetime import date, datetime
 
+from sqlalchemy import inspect
+from sqlalchemy.orm import defer
 from sqlmodel import col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -15,6 +17,12 @@ from app.announcements.store import get_latest_update_time
 # The size of the app's offline cache.
 MAX_LIST_SIZE = 200
 NEWEST_FIRST = (col(Announcement.posted_at).desc(), col(Announcement.id).desc())
+SUMMARY_QUERY = (
+    select(Announcement)
+    .options(defer(inspect(Announcement).attrs.source_content.class_attribute))
+    .options(defer(inspect(Announcement).attrs.pdf_content.class_attribute))
+    .order_by(*NEWEST_FIRST)
+)
 
 
 async def load_snapshot(session: AsyncSession, today: date) -> AnnouncementList:
@@ -39,9 +47,7 @@ async def find_snapshot_candidates(session: AsyncSession, today: date) -> list[A
         col(Announcement.apply_end) >= today,
         col(Announcement.id).in_(newest_ids),
     )
-    return list(
-        await session.exec(select(Announcement).where(is_candidate).order_by(*NEWEST_FIRST))
-    )
+    return list(await session.exec(SUMMARY_QUERY.where(is_candidate)))
 
 
 async def load_changes(
@@ -52,7 +58,7 @@ async def load_changes(
     change_count = (await session.exec(select(func.count()).where(is_changed))).one()
     if change_count > MAX_LIST_SIZE:
         return None
-    statement = select(Announcement).where(is_changed).order_by(*NEWEST_FIRST)
+    statement = SUMMARY_QUERY.where(is_changed)
     items = [build_summary(announcement, today) for announcement in await session.exec(statement)]
     next_since = max((item.updated_at for item in items), default=since)
     return AnnouncementList(items=items, next_since=next_since, is_snapshot=False)

@@ -10,6 +10,9 @@ from sqlalchemy import func
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.announcements.combined_content import combine_content
+from app.announcements.content import UnitPriceList
+from app.announcements.lowest_prices import find_lowest_prices
 from app.announcements.models import Announcement
 from app.database import acquire_transaction_lock
 
@@ -35,6 +38,8 @@ async def save_announcement(
     announcement.updated_at = (
         max(now, latest_update_time + timedelta(microseconds=1)) if latest_update_time else now
     )
+    supply_units = combine_content(announcement).supply_units
+    announcement.lowest_prices = UnitPriceList(find_lowest_prices(supply_units))
     session.add(announcement)
     await session.flush()
     await session.exec(select(func.pg_notify(CHANGE_CHANNEL, announcement.id)))

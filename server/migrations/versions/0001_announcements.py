@@ -32,6 +32,7 @@ def upgrade() -> None:
         sa.Column("pdf_size_bytes", sa.Integer),
         sa.Column("pdf_version", sa.String),
         sa.Column("pdf_content", JSONB),
+        sa.Column("lowest_prices", JSONB, nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False, index=True),
     )
 

@@ -4,6 +4,7 @@ from datetime import date
 import pytest
 from sqlalchemy import text
 
+from app.announcements.content import AnnouncementContent, SupplyUnit
 from app.announcements.enums import SourceStatus
 from app.announcements.models import Announcement
 from app.announcements.store import save_announcement
@@ -38,6 +39,15 @@ async def count_waiting_writers(context):
 
 async def test_returns_an_empty_snapshot_before_the_first_collection(api_client):
     assert await fetch_list(api_client) == {"items": [], "nextSince": None, "isSnapshot": True}
+
+
+async def test_lists_the_lowest_amounts_of_the_pdf(context, api_client):
+    units = [SupplyUnit(deposit_krw=amount) for amount in (40_000_000, 25_000_000)]
+    await insert_announcement(context, pdf_content=AnnouncementContent(supply_units=units))
+
+    [item] = (await fetch_list(api_client))["items"]
+
+    assert [price["depositKrw"] for price in item["lowestPrices"]] == [25_000_000]
 
 
 async def test_fills_the_snapshot_to_200_with_the_newest_closed_items(context, api_client):

@@ -1,7 +1,7 @@
 import pytest
 
 from app.announcements.content import SupplyUnit, UnitPrice
-from app.announcements.serialization import find_lowest_prices
+from app.announcements.lowest_prices import find_lowest_prices
 
 
 def test_takes_the_deposit_and_the_rent_from_one_row():
