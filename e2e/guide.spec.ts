@@ -20,6 +20,6 @@ test('shows the published limits for a dual-income couple', async ({
   await page.getByLabel('Increase household size').click();
 
   await expect(page.getByTestId('program-happy_newlywed')).toContainText(
-    'Up to 762만 6,151원',
+    '762만 6,151원 or less',
   );
 });

@@ -14,8 +14,8 @@ version: 2027010901
 reviewedOn: 2027-01-09
 
 childCountHint:
-  ko: 2023년 3월 28일 이후 태어난 자녀(태아 포함)가 있을 때만, 미성년 자녀를 모두 세어 고르세요.
-  en: Only if a child is unborn or was born on or after March 28, 2023, count all your minor children.
+  ko: 임신 중이거나 2023년 3월 28일 이후 태어난 자녀가 있나요? 있다면 태아를 포함한 미성년 자녀 수를 고르세요.
+  en: Are you expecting, or was a child born on or after March 28, 2023? If so, count all your minor and unborn children.
 
 limitRules:
   # Percentage points, by household size.
@@ -73,8 +73,8 @@ limitRules:
       supplyTypes: [happy]
       name: { ko: 청년, en: Youth }
       note:
-        ko: 세대주가 아니라면 본인 소득만 보니 1인 가구 기준을 확인하세요.
-        en: If you are not the household head, only your own income counts, so use the 1-person limit.
+        ko: 세대주가 아니라면 본인 소득만 봐요. 자녀가 없다면 1인 가구 기준을 확인하세요.
+        en: If you are not the household head, only your own income counts. Without children, use the 1-person limit.
       incomeTable: urban
       incomePercent: 100
       assetClass: youth
@@ -90,7 +90,7 @@ limitRules:
       supplyTypes: [happy]
       name: { ko: 대학생, en: Students }
       note:
-        ko: 소득은 본인과 부모님을 합쳐 그 인원수로, 자산은 본인 것만 봐요.
+        ko: 소득과 가구원 수는 본인과 부모님을 합쳐서 보고, 자산은 본인 것만 봐요.
         en: Income and household size cover you and your parents. Only your own assets count.
       incomeTable: urban
       incomePercent: 100
@@ -140,6 +140,9 @@ limitRules:
     - id: permanent_rank1
       supplyTypes: [permanent]
       name: { ko: 1순위 장애인·국가유공자 등, en: 'Rank 1: disabled people, veterans and others' }
+      note:
+        ko: 생계·의료급여 수급자는 수급 자격으로 1순위가 돼요.
+        en: Recipients of livelihood or medical benefits are rank 1 by that status.
       incomeTable: urban
       incomePercent: 70
       assetClass: permanent
@@ -202,6 +205,9 @@ limitRules:
     - id: purchased_general
       <<: *purchased_rules
       name: { ko: 일반 2순위, en: 'General, rank 2' }
+      note:
+        ko: 생계·의료급여 수급자와 지원 대상 한부모가족은 그 자격으로 1순위가 돼요.
+        en: Livelihood or medical benefit recipients and supported single parents are rank 1 by that status.
       incomePercent: 50
       assetClass: permanent
     - id: purchased_disabled

@@ -11,22 +11,26 @@ export function IntroductionCard() {
   const navigation = useNavigation();
   return (
     <Card variant="featured">
-      <View className="absolute bottom-4 right-4 opacity-40">
-        <Icon name="clipboard-check-outline" size={68} color="accent" />
-      </View>
       <AppText role="heading" variant="section" tone="on-featured">
         {t('guide.introduction.title')}
       </AppText>
       <AppText variant="caption" tone="on-featured-muted">
         {t('guide.introduction.description')}
       </AppText>
-      <Button
-        variant="accent"
-        label={t('guide.introduction.openProcess')}
-        trailingIcon="arrow-right"
-        onPress={() => navigation.navigate('Process')}
-        className="mt-3.5 max-w-full self-start"
-      />
+      <View className="mt-3.5 flex-row items-end">
+        <Button
+          variant="accent"
+          label={t('guide.introduction.openProcess')}
+          trailingIcon="arrow-right"
+          onPress={() => navigation.navigate('Process')}
+          className="shrink"
+        />
+        {/* If the icon does not fit beside the button, it wraps below the spacer and is hidden. */}
+        <View className="h-14 flex-1 flex-row flex-wrap justify-end overflow-hidden opacity-40">
+          <View className="h-14 w-px" />
+          <Icon name="clipboard-check-outline" size={56} color="accent" />
+        </View>
+      </View>
     </Card>
   );
 }

@@ -13,20 +13,22 @@ interface ProcessStepCardProps {
 export function ProcessStepCard({step, stepNumber}: ProcessStepCardProps) {
   const language = useLanguage();
   return (
-    <Card accessible testID="process-step" className="gap-3">
-      <View className="flex-row items-start gap-3.5">
+    <Card accessible testID="process-step" className="gap-2.5">
+      <View className="flex-row items-center gap-3">
         <View className="min-h-10 min-w-10 items-center justify-center rounded-full bg-primary px-3.5">
           <AppText variant="cardTitle" tone="on-primary">
             {stepNumber}
           </AppText>
         </View>
-        <View className="flex-1 gap-0.5">
-          <AppText role="heading" variant="cardTitle" tone="heading">
-            {step.title[language]}
-          </AppText>
-          <AppText tone="muted">{step.description[language]}</AppText>
-        </View>
+        <AppText
+          role="heading"
+          variant="cardTitle"
+          tone="heading"
+          className="flex-1">
+          {step.title[language]}
+        </AppText>
       </View>
+      <AppText tone="muted">{step.description[language]}</AppText>
       {step.warning && <NoticeBar message={step.warning[language]} />}
     </Card>
   );

@@ -18,13 +18,15 @@ interface IncomeRowProps {
 
 function IncomeRow({label, limit, tableName}: IncomeRowProps) {
   const {t} = useTranslation();
+  // With large text the amount is wider than the card. It then wraps after 만, not between digits.
+  const amount = formatExactKrw(limit.monthlyKrw).replace(/\s/, ' ');
   return (
     <View accessible>
       <AppText variant="captionStrong" tone="muted">
         {label}
       </AppText>
       <AppText variant="section" tone="heading">
-        {t('guide.limits.maximum', {amount: formatExactKrw(limit.monthlyKrw)})}
+        {t('guide.limits.maximum', {amount})}
       </AppText>
       <AppText variant="caption" tone="muted">
         {t('guide.limits.incomeBasis', {tableName, percent: limit.percent})}

@@ -1,5 +1,5 @@
 export const guide = {
-  searchPlaceholder: '궁금한 내용을 검색하세요',
+  searchPlaceholder: '궁금한 내용 검색',
   resultCount: '검색 결과 {{count}}건',
   noResults: {
     title: '검색 결과가 없어요',
