@@ -52,26 +52,41 @@ def combine_complex(
     source_units: list[SupplyUnit], pdf_units: list[SupplyUnit]
 ) -> list[SupplyUnit]:
     """Priced PDF rows that match no source row follow with their own labels and no count."""
-    identity = source_units[0].model_dump(
-        include={"complex_name", "region_code", "district_code"}, by_alias=False, exclude_none=True
-    )
-    candidates = [unit.model_copy(update=identity) for unit in pdf_units]
+    candidates = [unit.model_copy(update=get_shared_fields(source_units)) for unit in pdf_units]
     if all(map(has_exact_amounts, source_units)) or not any(map(has_amounts, candidates)):
         return source_units
-    if not any(unit.unit_type or unit.exclusive_area_m2 for unit in source_units):
+    if len(source_units) == 1 and is_complex_summary(source_units[0]):
         return remove_repeated_counts(candidates)
     units, joined_units = [], []
     for unit in source_units:
         matches = find_pdf_units(unit, candidates)
         joined_units += matches
-        if has_exact_amounts(unit) or not any(map(has_amounts, matches)):
-            units.append(unit)
-        else:
+        if any(map(has_amounts, matches)) and not has_exact_amounts(unit):
             first, *others = (create_variant(unit, match, len(matches)) for match in matches)
             units += [first, *map(remove_count, others)]
+        # A row that only states the minimum of the complex is superseded by the PDF's amounts.
+        elif unit.units or not is_complex_summary(unit):
+            units.append(unit)
     return units + [
         remove_count(unit) for unit in candidates if has_amounts(unit) and unit not in joined_units
     ]
+
+
+def get_shared_fields(source_units: list[SupplyUnit]) -> dict[str, str]:
+    """Return the name and location fields on which all of `source_units` agree."""
+    values_by_field = {
+        field_name: {getattr(unit, field_name) for unit in source_units}
+        for field_name in ("complex_name", "region_code", "district_code")
+    }
+    return {
+        field_name: value
+        for field_name, (value, *other_values) in values_by_field.items()
+        if value and not other_values
+    }
+
+
+def is_complex_summary(unit: SupplyUnit) -> bool:
+    return unit.unit_type is None and unit.exclusive_area_m2 is None
 
 
 def find_pdf_units(unit: SupplyUnit, candidates: list[SupplyUnit]) -> list[SupplyUnit]:
@@ -104,6 +119,7 @@ def create_variant(source_unit: SupplyUnit, pdf_unit: SupplyUnit, variant_count:
         areas.reverse()
     return pdf_unit.model_copy(
         update={
+            **get_shared_fields([source_unit]),
             "unit_type": unit_type or source_unit.unit_type,
             "category": combine_categories(source_unit.category, pdf_unit.category),
             "exclusive_area_m2": areas[0] or areas[1],

@@ -120,6 +120,20 @@ def test_replaces_the_minimum_of_a_complex_with_its_types():
     assert rows == [("26A", "41117", False)]
 
 
+def test_drops_the_minimum_row_of_a_complex_whose_types_have_amounts():
+    minimum = build_source_unit(
+        unit_type=None,
+        exclusive_area_m2=None,
+        units=None,
+        deposit_krw=40_000_000,
+        is_minimum_amount=True,
+    )
+
+    rows = combine_fields(["unit_type"], [build_source_unit(), minimum], [build_pdf_unit()])
+
+    assert rows == [("26A",)]
+
+
 def test_counts_a_pdf_type_once_when_the_source_has_no_rows():
     pdf_units = [build_pdf_unit(category="가군"), build_pdf_unit(category="나군")]
 

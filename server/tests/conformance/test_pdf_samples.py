@@ -2,8 +2,10 @@
 
 import pytest
 
+from app.announcements.combined_supply import combine_supply_units
 from app.announcements.unit_matching import has_amounts
 from app.collector.pdf.extraction import extract_pdf_content
+from app.collector.sources.gh.detail_page import parse_detail_page
 
 # Complex, type, category, area, count, deposit, rent and page.
 EXPECTED_ROWS = [
@@ -111,6 +113,24 @@ def test_reaches_the_coverage_target_for_rentals(contents, section):
     covered_count = sum(bool(getattr(content, section)) for content in rentals)
 
     assert covered_count / len(rentals) >= MIN_SECTION_COVERAGE
+
+
+@pytest.mark.parametrize(
+    ("name", "page_name", "expected_row_count", "expected_unit_count"),
+    [
+        ("gh_longterm_jeonse_808", "apply_sr7150_detail_808.html", 6, 97),
+        ("gh_purchase_carehub_812", "apply_sr7155_detail_812.html", 9, 71),
+    ],
+)
+def test_prices_every_row_of_the_matching_page(
+    contents, samples_directory, name, page_name, expected_row_count, expected_unit_count
+):
+    detail = parse_detail_page((samples_directory / "gh" / page_name).read_bytes())
+
+    units = combine_supply_units(detail.content.supply_units, contents[name].supply_units, [])
+
+    assert [has_amounts(unit) for unit in units] == [True] * expected_row_count
+    assert sum(unit.units for unit in units) == expected_unit_count
 
 
 def test_groups_happy_housing_conditions_by_applicant_category(contents):

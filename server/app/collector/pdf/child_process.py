@@ -1,6 +1,7 @@
 """Runs the extractor in a child process, so that no file can hang or exhaust the worker."""
 
 import asyncio
+import signal
 import sys
 from pathlib import Path
 
@@ -13,7 +14,7 @@ SERVER_DIRECTORY = Path(app.__file__).parents[1]
 
 
 async def extract_in_child_process(pdf_bytes: bytes, limits: ProcessLimits) -> AnnouncementContent:
-    """Raise `TimeoutError` after `limits.timeout_seconds`, or `UnreadablePdfError` on failure."""
+    """Raise `UnreadablePdfError` if the file is at fault, or an `OSError` if a retry can help."""
     process = await asyncio.create_subprocess_exec(
         *(sys.executable, "-m", CHILD_MODULE, str(limits.cpu_seconds), str(limits.memory_bytes)),
         cwd=SERVER_DIRECTORY,
@@ -32,6 +33,8 @@ async def extract_in_child_process(pdf_bytes: bytes, limits: ProcessLimits) -> A
         if process.returncode is None:
             process.kill()
             await process.communicate()
+    if process.returncode == -signal.SIGTERM:
+        raise InterruptedError("extraction was terminated by a shutdown")
     if process.returncode != 0:
         last_error_line = error_output.decode(errors="replace").strip().rpartition("\n")[2]
         raise UnreadablePdfError(

@@ -40,7 +40,7 @@ async def process_pdf(
         content = await extract_in_child_process(await download_pdf(client, pdf.url), limits)
     except RobotsDisallowedError as error:
         await record_attempt(context, pdf, error)
-    except (UpstreamError, httpx.InvalidURL, UnreadablePdfError, TimeoutError) as error:
+    except (UpstreamError, httpx.InvalidURL, UnreadablePdfError, OSError) as error:
         logger.warning("PDF of announcement_id=%s was not read: %s", pdf.announcement_id, error)
         await record_attempt(context, pdf, error)
     else:

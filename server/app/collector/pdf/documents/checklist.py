@@ -22,12 +22,13 @@ TARGET_HEADER_PATTERN = re.compile(r"대상|계층|자격|항목|배점|종사�
 # Documents for signing the contract, and proof of identity at the counter.
 OTHER_PURPOSE_PATTERN = re.compile(r"직접신청|본인신청|대리신청|대리인|계약시")
 CONDITIONAL_CAPTION_PATTERN = re.compile(
-    r"추가|해당|보완|기타|입증|배점|증명서|확인서류|대상자|계층|순위"
+    r"추가|해당|보완|기타|입증|배점|증명서|확인서류|대상자별|계층|순위"
 )
 COMMON_CAPTION_PATTERN = re.compile(r"공통|기본|필수서류")
 CONDITIONAL_MARK_PATTERN = re.compile(r"해당자|해당시|해당하는자만|선택(?:사항|\W|$)|^추가")
 CONDITIONAL_NOTE_PATTERN = re.compile(
-    r"해당자(?!격)|경우(?:에만|에한)|한해|한하여제출|추가제출|희망하는자|경우(?:\(.*\))?$|경우.*제출$|현장방문|^\(제출대상\)(?!.*(?:전체|전원))"
+    r"해당자(?!격)|경우(?:에만|에한)|한해|한하여제출|추가제출|희망하는자"
+    r"|경우(?:\(.*\))?$|경우.*제출$|현장방문|^\(제출대상\)(?!.*(?:전체|전원))"
 )
 CONDITIONAL_NAME_PATTERN = re.compile(r"^(?:임신|입양|외국인|장애인)")
 NAME_VARIATION_PATTERN = re.compile(r"\W|및|표(?= ?[등초]본)|^(?:공급)?신청자의|(?<=자)의 ")
@@ -88,17 +89,14 @@ def is_conditional_caption(text: str) -> bool:
 
 def read_header(table: Table) -> DocumentColumns | None:
     labels = [remove_parentheses(cell.compact_text) for cell in table.rows[0]]
-    name_cell = next(
-        (
-            c
-            for c, label in zip(table.rows[0], labels, strict=True)
-            if NAME_HEADER_PATTERN.fullmatch(label)
-        ),
-        None,
-    )
-    if name_cell is None or max(map(len, labels)) > MAX_HEADER_LENGTH:
+    name_indexes = [
+        index for index, label in enumerate(labels) if NAME_HEADER_PATTERN.fullmatch(label)
+    ]
+    if not name_indexes or max(map(len, labels)) > MAX_HEADER_LENGTH:
         return None
-    name_index = max(index for index, cell in enumerate(table.rows[0]) if cell is name_cell)
+    # The header can span a column of group labels and, to its right, the column of names.
+    name_cell = table.rows[0][name_indexes[0]]
+    name_index = name_indexes[0] + table.rows[0].count(name_cell) - 1
     header_rows = [row for row in table.rows if row[name_index] is name_cell]
     lowest_labels = [cell.compact_text for cell in header_rows[-1]]
     note_indexes = [
@@ -128,15 +126,11 @@ def read_row(
         return []
     remarks = [text for cell in note_cells if cell is not name_cell for text in read_remarks(cell)]
     is_conditional = is_conditional_row(row, columns, is_conditional_table)
-    target = (
-        read_target([cell for cell in cells if cell is not name_cell]) if is_conditional else None
-    )
+    target = read_target([cell for cell in cells if cell is not name_cell])
     return [
         RequiredDocument(
             name=name,
-            note=join_notes([qualifier or target, *remarks])
-            if is_conditional
-            else join_notes(remarks[:1]),
+            note=join_notes([qualifier or target, *remarks] if is_conditional else remarks[:1]),
             is_conditional=is_conditional or bool(CONDITIONAL_NAME_PATTERN.search(name)),
             pdf_page_number=name_cell.page_number,
         )

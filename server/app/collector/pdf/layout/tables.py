@@ -93,7 +93,9 @@ def build_grid(cell_boxes: list[Box], page_number: int) -> Table:
     rows = [[Cell(Box(x, y, x, y), page_number) for x in column_lefts] for y in row_tops]
     for box in cell_boxes:
         cell = Cell(box, page_number)
-        column_indexes = [i for i, x in enumerate(column_lefts) if box.left <= x < box.right]
+        column_indexes = [
+            index for index, x in enumerate(column_lefts) if box.left <= x < box.right
+        ]
         for row, top in zip(rows, row_tops, strict=True):
             if box.top <= top < box.bottom:
                 for column_index in column_indexes:
