@@ -1,10 +1,7 @@
 import {getCards, openTab} from './support/app';
+import {pressButton} from './support/detail';
 import {expect, test} from './support/fixtures';
 import {expectRegistration, setInitialPermission} from './support/push';
-
-async function clickButton(page, name) {
-  await page.getByRole('button', {name}).click();
-}
 
 test('acceptance 1: the first launch shows the disclaimer, and skipping loads the list with alerts off', async ({
   page,
@@ -12,7 +9,7 @@ test('acceptance 1: the first launch shows the disclaimer, and skipping loads th
   await page.goto('/');
   await expect(page.getByText('This is not an official app')).toBeVisible();
 
-  await clickButton(page, 'Skip');
+  await pressButton(page, 'Skip');
 
   await expect(getCards(page).first()).toBeVisible();
   await openTab(page, 'Settings');
@@ -25,10 +22,10 @@ test('acceptance 10: denying permission shows the blocked notice with alerts off
   await setInitialPermission(page, 'denied');
   await page.goto('/');
 
-  await clickButton(page, 'Get started');
-  await clickButton(page, 'All regions · Next');
-  await clickButton(page, 'All types · Next');
-  await clickButton(page, 'Turn on alerts');
+  await pressButton(page, 'Get started');
+  await pressButton(page, 'All regions · Next');
+  await pressButton(page, 'All types · Next');
+  await pressButton(page, 'Turn on alerts');
 
   await openTab(page, 'Settings');
   await expect(
@@ -39,15 +36,15 @@ test('acceptance 10: denying permission shows the blocked notice with alerts off
 
 test('registers the picks with the server', async ({page}) => {
   await page.goto('/');
-  await clickButton(page, 'Get started');
+  await pressButton(page, 'Get started');
   await page.getByRole('checkbox', {name: 'Hanam'}).click();
-  await clickButton(page, '1 selected · Next');
+  await pressButton(page, '1 selected · Next');
   await page.getByRole('checkbox', {name: 'Presale'}).click();
-  await clickButton(page, '1 selected · Next');
+  await pressButton(page, '1 selected · Next');
 
   await expectRegistration(
     page,
     {enabled: true, regions: ['41450'], supplyTypes: ['presale']},
-    () => clickButton(page, 'Turn on alerts'),
+    () => pressButton(page, 'Turn on alerts'),
   );
 });

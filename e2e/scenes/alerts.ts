@@ -122,7 +122,7 @@ export const alertsScenes: Scene[] = [
     async open(page, t) {
       await openAbout(page, t);
       await expect(
-        page.getByText(t('settings.about.states.ok')).first(),
+        page.getByText(t('settings.about.states.ok'), {exact: true}).first(),
       ).toBeVisible();
     },
   },

@@ -6,7 +6,7 @@ import {
   updatePrefs,
   usePrefsStore,
 } from '../stores/prefs.store';
-import {syncDevice} from '../stores/syncDevice';
+import {refreshRegistration} from '../stores/syncDevice';
 import {showToast} from '../utils/showToast';
 import {useNotificationPermission} from './useNotificationPermission';
 
@@ -30,7 +30,7 @@ export function useAlertsSwitch() {
       });
     } else {
       // After a token failure the prefs are unchanged, so nothing else starts a sync.
-      await syncDevice(pushService);
+      await refreshRegistration(pushService);
     }
   }
 

@@ -1,7 +1,11 @@
 import {useCallback, useEffect} from 'react';
 import {useAdapters} from '../adapters/AdaptersContext';
 import {selectIsAllowed, usePrefsStore} from '../stores/prefs.store';
-import {sendEditedPrefs, syncDevice} from '../stores/syncDevice';
+import {
+  refreshRegistration,
+  sendEditedPrefs,
+  syncDevice,
+} from '../stores/syncDevice';
 import {useForegroundEffect} from './useForegroundEffect';
 import {useIsOffline} from './useIsOffline';
 import {useLanguage} from './useLanguage';
@@ -22,15 +26,17 @@ export function useDeviceSync(): void {
 
   useForegroundEffect(startSync);
 
-  useEffect(startSync, [startSync, isAllowed, isOffline]);
+  useEffect(() => {
+    refreshRegistration(pushService);
+  }, [pushService, isAllowed, isOffline]);
 
   useEffect(() => {
     sendEditedPrefs(pushService);
   }, [pushService, isAllowed, regions, supplyTypes, quietHours, language]);
 
   useEffect(
-    () => pushService.onTokenRefresh(startSync),
-    [pushService, startSync],
+    () => pushService.onTokenRefresh(() => refreshRegistration(pushService)),
+    [pushService],
   );
 
   // A later success does not cancel this timer: the server can still apply a request that timed

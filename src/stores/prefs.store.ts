@@ -18,6 +18,7 @@ export interface PrefsState extends NotificationPrefs {
   syncedRegistration: DeviceRegistration | null;
   /** `sending` and `failed` mean that the server may hold different prefs. */
   syncStatus: 'synced' | 'sending' | 'failed';
+  isResendDue: boolean;
   /** The number of failed token and registration requests since launch. */
   failureCount: number;
 }
@@ -42,6 +43,7 @@ export const usePrefsStore = createPersistedStore<PrefsState>({
     isTokenUnavailable: false,
     syncedRegistration: null,
     syncStatus: 'synced',
+    isResendDue: false,
     failureCount: 0,
   },
   partialize: state => ({...state, failureCount: 0}),

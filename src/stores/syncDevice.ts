@@ -63,11 +63,15 @@ function getPreviousToken(pushToken: string): string | null {
 /** Requests never overlap and each carries the latest state, so edits arrive in order. */
 const sendRegistration = createSerialTask(async (pushService: PushService) => {
   const registration = buildRegistration(pushService);
-  if (registration === null) {
+  const hasChanges = !isSynced(registration);
+  const {isResendDue} = usePrefsStore.getState();
+  if (registration === null || !(hasChanges || isResendDue)) {
     return;
   }
-  const hasChanges = !isSynced(registration);
-  usePrefsStore.setState({syncStatus: hasChanges ? 'sending' : 'synced'});
+  usePrefsStore.setState({
+    syncStatus: hasChanges ? 'sending' : 'synced',
+    isResendDue: false,
+  });
   try {
     await registerDevice({
       ...registration,
@@ -82,14 +86,22 @@ const sendRegistration = createSerialTask(async (pushService: PushService) => {
   }
 });
 
-/** Reads the permission and the token from the platform, and sends them with the prefs. */
-export const syncDevice = createSerialTask(async (pushService: PushService) => {
-  await refreshPermission(pushService);
-  if (selectIsAllowed(usePrefsStore.getState())) {
-    await refreshToken(pushService);
-  }
-  await sendRegistration(pushService);
-});
+/** Reads the permission and the token from the platform, and sends any change. */
+export const refreshRegistration = createSerialTask(
+  async (pushService: PushService) => {
+    await refreshPermission(pushService);
+    if (selectIsAllowed(usePrefsStore.getState())) {
+      await refreshToken(pushService);
+    }
+    await sendRegistration(pushService);
+  },
+);
+
+/** Sends the registration even if it is unchanged, which restores a device that the server lost. */
+export function syncDevice(pushService: PushService): Promise<void> {
+  usePrefsStore.setState({isResendDue: true});
+  return refreshRegistration(pushService);
+}
 
 /** Sends an edit with the stored token, because a token request can take seconds. */
 export async function sendEditedPrefs(pushService: PushService): Promise<void> {

@@ -20,6 +20,13 @@ function getPostedTime({postedAt}: Announcement): number {
   return Date.parse(postedAt);
 }
 
+function sortNewestFirst(announcements: Announcement[]): Announcement[] {
+  return announcements
+    .map(announcement => ({announcement, time: getPostedTime(announcement)}))
+    .sort((first, second) => second.time - first.time)
+    .map(entry => entry.announcement);
+}
+
 export function countRecentMatches(
   announcements: readonly Announcement[],
   selection: FollowedSelection,
@@ -51,8 +58,6 @@ export function selectAlerts(
       matches.filter(({id}) => !readIds.has(id)),
       today,
     ),
-    read: matches
-      .filter(({id}) => readIds.has(id))
-      .sort((first, second) => getPostedTime(second) - getPostedTime(first)),
+    read: sortNewestFirst(matches.filter(({id}) => readIds.has(id))),
   };
 }

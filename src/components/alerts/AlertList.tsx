@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, type ListRenderItemInfo, View} from 'react-native';
+import {FlatList, View} from 'react-native';
 import {useAdapters} from '../../adapters/AdaptersContext';
 import {useAlerts} from '../../hooks/useAlerts';
 import {useToday} from '../../hooks/useClock';
@@ -15,34 +15,20 @@ import {UpcomingReminders} from '../reminders/UpcomingReminders';
 import {Chip} from '../ui/Chip';
 import {SectionHeader} from '../ui/SectionHeader';
 
-type Row =
-  | Announcement
-  | 'unreadHeading'
-  | 'reminders'
-  | 'readHeading'
-  | 'empty';
+type Row = Announcement | 'unreadHeader' | 'readHeader';
 
 interface AlertListProps {
   header: ReactElement;
   emptyState: ReactElement;
 }
 
-function buildSection(heading: Row, announcements: Announcement[]): Row[] {
-  return announcements.length > 0 ? [heading, ...announcements] : [];
-}
-
 function buildRows({unread, read}: Alerts): Row[] {
-  if (unread.length === 0 && read.length === 0) {
-    return ['reminders', 'empty'];
-  }
-  return [
-    ...buildSection('unreadHeading', unread),
-    'reminders',
-    ...buildSection('readHeading', read),
-  ];
+  const unreadRows: Row[] =
+    unread.length > 0 ? ['unreadHeader', ...unread] : [];
+  return [...unreadRows, 'readHeader', ...read];
 }
 
-function UnreadHeading({unread}: Pick<Alerts, 'unread'>) {
+function UnreadHeader({unread}: Pick<Alerts, 'unread'>) {
   const {t} = useTranslation();
   return (
     <SectionHeader title={t('alerts.sections.unread', {count: unread.length})}>
@@ -66,38 +52,30 @@ export function AlertList({header, emptyState}: AlertListProps) {
     refreshAnnouncements(getCurrentTime),
   );
 
-  function renderContent(row: Exclude<Row, 'reminders'>) {
-    switch (row) {
-      case 'unreadHeading':
-        return <UnreadHeading unread={unread} />;
-      case 'readHeading':
-        return (
-          <SectionHeader
-            title={t('alerts.sections.read', {count: read.length})}
-          />
-        );
-      case 'empty':
-        return emptyState;
-      default:
-        return (
-          <AnnouncementCard
-            announcement={row}
-            today={today}
-            selectedRegions={regions}
-            isNew={unread.includes(row)}
-          />
-        );
+  function renderContent(row: Row) {
+    if (row === 'unreadHeader') {
+      return <UnreadHeader unread={unread} />;
     }
-  }
-
-  function renderRow({item}: ListRenderItemInfo<Row>) {
-    // This row has no margin, because it is empty when no reminder is scheduled.
-    return item === 'reminders' ? (
-      <View className="gap-3">
-        <UpcomingReminders />
-      </View>
-    ) : (
-      <View className="mt-3">{renderContent(item)}</View>
+    if (row === 'readHeader') {
+      return (
+        <>
+          <UpcomingReminders />
+          {read.length > 0 && (
+            <SectionHeader
+              title={t('alerts.sections.read', {count: read.length})}
+            />
+          )}
+          {read.length === 0 && unread.length === 0 && emptyState}
+        </>
+      );
+    }
+    return (
+      <AnnouncementCard
+        announcement={row}
+        today={today}
+        selectedRegions={regions}
+        isNew={unread.includes(row)}
+      />
     );
   }
 
@@ -105,7 +83,9 @@ export function AlertList({header, emptyState}: AlertListProps) {
     <FlatList
       data={buildRows({unread, read})}
       keyExtractor={row => (typeof row === 'string' ? row : row.id)}
-      renderItem={renderRow}
+      renderItem={({item}) => (
+        <View className="mt-3 gap-3">{renderContent(item)}</View>
+      )}
       ListHeaderComponent={header}
       refreshControl={refreshControl}
       contentContainerClassName="px-5 pb-6 pt-1"

@@ -13,8 +13,8 @@ export const settings: Translation<typeof korean> = {
     title: 'Quiet hours',
     description: '22:00–08:00, held until morning',
   },
-  matchCount: '{{count}} announcements matched in the last {{dayCount}} days.',
-  matchCount_one: '1 announcement matched in the last {{dayCount}} days.',
+  matchCount: '{{count}} matches in the last {{dayCount}} days',
+  matchCount_one: '1 match in the last {{dayCount}} days',
   notices: {
     blocked: 'Notifications blocked – open system settings.',
     tokenUnavailable: 'Alerts could not be turned on – try again.',

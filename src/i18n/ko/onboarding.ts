@@ -14,7 +14,7 @@ export const onboarding = {
     nextWithCount: '{{count}}곳 선택 · 다음',
   },
   supplyTypes: {
-    title: '어떤 유형의 집을\n찾고 있나요?',
+    title: '어떤 집을\n찾고 있나요?',
     description: '잘 모르겠다면 전체로 시작해도 좋아요.',
     nextWithAll: '전체 유형 · 다음',
     nextWithCount: '{{count}}개 선택 · 다음',

@@ -10,7 +10,7 @@ export const settings = {
     title: '밤에는 조용히',
     description: '22:00–08:00 알림은 아침 8시에',
   },
-  matchCount: '고른 조건의 공고는 최근 {{dayCount}}일간 {{count}}건이었어요.',
+  matchCount: '최근 {{dayCount}}일간 공고 {{count}}건',
   notices: {
     blocked: '알림이 차단됨 – 시스템 설정 열기',
     tokenUnavailable: '알림을 켜지 못했어요 – 다시 시도',
