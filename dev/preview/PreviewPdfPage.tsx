@@ -1,8 +1,8 @@
 import type {PDFPageProxy} from 'pdfjs-dist';
 import {type CSSProperties, useEffect, useRef, useState} from 'react';
 
-// Sharp at twice the width of a phone on a 2x display.
-const CANVAS_WIDTH = 1600;
+// The width of the preview on a 2x display, at a zoom of 1.
+const CANVAS_WIDTH = 860;
 
 interface PreviewPdfPageProps {
   page: PDFPageProxy;
@@ -27,7 +27,7 @@ export function PreviewPdfPage({
     if (!canvas) {
       return;
     }
-    const viewport = page.getViewport({scale: CANVAS_WIDTH / width});
+    const viewport = page.getViewport({scale: (zoom * CANVAS_WIDTH) / width});
     canvas.width = viewport.width;
     canvas.height = viewport.height;
     const task = page.render({canvas, viewport});
@@ -39,7 +39,7 @@ export function PreviewPdfPage({
       task.cancel();
       setIsRendered(false);
     };
-  }, [page, width, isNearViewport, onError]);
+  }, [page, width, zoom, isNearViewport, onError]);
 
   const pageStyle: CSSProperties = {
     width: `${zoom * 100}%`,

@@ -92,19 +92,25 @@ export function formatAmountLines(
   });
 }
 
-/** "수원시 · 77호 · 보증금 3,536만원~". A total or minimum is given only if every row has the value. */
+function formatAreaRange(units: readonly SupplyUnit[]): string | null {
+  // Unit types are named after the integer part of their area: 59.93 m² is type 59.
+  const areas = units.map(unit => Math.floor(unit.exclusiveAreaM2 ?? 0));
+  const bounds = new Set([Math.min(...areas), Math.max(...areas)]);
+  return bounds.has(0) ? null : `${[...bounds].join('~')}m²`;
+}
+
+/**
+ * "수원시 · 21~36m² · 보증금 3,536만원~". A range is given only if every row has the value. Counts
+ * are not totalled, because rows that differ only in rent repeat the count of the same homes.
+ */
 export function summarizeComplex(
   {regionCode, units}: ComplexGroup,
   field: AmountField,
 ): string {
-  const counts = units.map(unit => unit.units ?? 0);
   const lowestKrw = Math.min(...units.map(unit => unit[field] ?? 0));
   const parts = [
     regionCode && getRegionName(regionCode, getLanguage()),
-    !counts.includes(0) &&
-      t('detail.supply.unitCount', {
-        count: counts.reduce((total, count) => total + count),
-      }),
+    formatAreaRange(units),
     lowestKrw > 0 &&
       t(`detail.supply.labelledAmounts.${field}`, {
         amount: `${formatExactKrw(lowestKrw)}~`,

@@ -24,6 +24,19 @@ interface TimelineRowProps {
   isLast: boolean;
 }
 
+/** Wraps between the start and the end, so that a time stays beside its date. */
+function DateRange({text}: {text: string}) {
+  return (
+    <View className="flex-row flex-wrap gap-x-1">
+      {text.split(/ (?=~)/).map((part, index) => (
+        <AppText key={index} variant="caption" tone="muted" className="shrink">
+          {part}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
 function TimelineRow({entry, isLast}: TimelineRowProps) {
   const {t} = useTranslation();
   const {label, dateText, state} = entry;
@@ -44,9 +57,7 @@ function TimelineRow({entry, isLast}: TimelineRowProps) {
             <Badge tone="warning" label={t('detail.schedule.today')} />
           )}
         </View>
-        <AppText variant="caption" tone="muted">
-          {dateText}
-        </AppText>
+        <DateRange text={dateText} />
       </View>
     </View>
   );

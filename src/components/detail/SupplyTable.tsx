@@ -31,9 +31,9 @@ interface SupplyTableProps {
 function TableRow({typeCell, countCell, amountCell}: TableRowProps) {
   return (
     <View accessible className="flex-row flex-wrap items-center gap-1 py-3">
-      <View className="min-w-[92px] flex-1">{typeCell}</View>
-      <View className="items-end">{countCell}</View>
-      <View className="ml-auto min-w-[40%] max-w-full items-end">
+      <View className="min-w-[88px] flex-1">{typeCell}</View>
+      <View className="min-w-8 items-end">{countCell}</View>
+      <View className="ml-auto min-w-[40%] max-w-full items-end pl-2">
         {amountCell}
       </View>
     </View>

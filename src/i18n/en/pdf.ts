@@ -9,7 +9,7 @@ export const pdf: Translation<typeof korean> = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   pageLabel: 'Page {{pageNumber}} of {{pageCount}}',
-  newVersion: 'This PDF changed after you saved it. Get the new version',
+  newVersion: 'This PDF has changed. Get the new version',
   withdrawn: 'This saved PDF is no longer posted. Check the official site',
   openInBrowser: 'Open in browser',
   openOfficialSite: 'Open official site',

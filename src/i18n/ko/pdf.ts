@@ -6,8 +6,8 @@ export const pdf = {
   zoomIn: '확대',
   zoomOut: '축소',
   pageLabel: '{{pageCount}}쪽 중 {{pageNumber}}쪽',
-  newVersion: '저장한 뒤에 공고문이 바뀌었어요. 새 공고문 받기',
-  withdrawn: '저장한 공고문이 지금은 내려갔어요. 공식 사이트에서 확인하기',
+  newVersion: '공고문이 바뀌었어요 – 새로 받기',
+  withdrawn: '지금은 내려간 공고문이에요 – 공식 사이트 확인',
   openInBrowser: '브라우저에서 열기',
   openOfficialSite: '공식 사이트 열기',
   failures: {
