@@ -1,3 +1,108 @@
+import {expect} from '@playwright/test';
+import {
+  failApiRequests,
+  setAirplaneMode,
+  stallApiRequests,
+} from '../support/app';
+import {
+  launchDetail,
+  patchDetailResponses,
+  SAMPLE_TITLES,
+} from '../support/detail';
 import type {Scene} from '../support/scene.types';
+import {API_URL} from '../support/urls';
+import {bookmarksScenes} from './bookmarks';
+import {pdfScenes} from './pdf';
 
-export const detailScenes: Scene[] = [];
+const MINIMUM_AMOUNT_UNIT = {
+  regionCode: '41360',
+  complexName: '다산물빛마을',
+  units: 120,
+  depositKrw: 18_420_000,
+  monthlyRentKrw: 162_300,
+  isMinimumAmount: true,
+};
+
+async function openLoadedDetail(page, t, title) {
+  await launchDetail(page, title, {regions: ['41590']});
+  await expect(
+    page.getByRole('heading', {name: t('detail.supply.title')}),
+  ).toBeVisible();
+}
+
+function createSampleScene(name: string, title: string): Scene {
+  return {
+    name,
+    isFullLength: true,
+    open: (page, t) => openLoadedDetail(page, t, title),
+  };
+}
+
+export const detailScenes: Scene[] = [
+  createSampleScene('detail', SAMPLE_TITLES.open),
+  createSampleScene('detail-complexes', SAMPLE_TITLES.fiveComplexes),
+  createSampleScene('detail-deposit-only', SAMPLE_TITLES.depositOnly),
+  createSampleScene('detail-no-deadline', SAMPLE_TITLES.noDeadline),
+  createSampleScene('detail-no-pdf', SAMPLE_TITLES.noPdf),
+  createSampleScene('detail-closed', SAMPLE_TITLES.closed),
+  {
+    name: 'detail-documents',
+    async open(page, t) {
+      await openLoadedDetail(page, t, SAMPLE_TITLES.open);
+      await page.getByRole('checkbox').first().click();
+    },
+  },
+  {
+    name: 'detail-general-guidance',
+    isFullLength: true,
+    async open(page, t) {
+      await patchDetailResponses(page, {
+        supplyUnits: [MINIMUM_AMOUNT_UNIT],
+        eligibilityItems: [],
+        requiredDocuments: [],
+      });
+      await openLoadedDetail(page, t, SAMPLE_TITLES.open);
+    },
+  },
+  {
+    name: 'detail-offline',
+    async open(page, t) {
+      await openLoadedDetail(page, t, SAMPLE_TITLES.closingToday);
+      await setAirplaneMode(page, true);
+      await expect(
+        page
+          .getByTestId('announcement-detail')
+          .getByText(t('common.offline', {time: ''})),
+      ).toBeVisible();
+    },
+  },
+  {
+    name: 'detail-loading',
+    async open(page) {
+      await stallApiRequests(page, '/announcements/');
+      await launchDetail(page, SAMPLE_TITLES.open);
+    },
+  },
+  {
+    name: 'detail-error',
+    isFullLength: true,
+    async open(page, t) {
+      await failApiRequests(page, '/announcements/');
+      await launchDetail(page, SAMPLE_TITLES.open);
+      await expect(page.getByText(t('detail.loadFailed'))).toBeVisible();
+    },
+  },
+  {
+    name: 'detail-not-found',
+    isFullLength: true,
+    async open(page, t) {
+      await page.route(`${API_URL}/announcements/*`, route =>
+        route.fulfill({status: 404, json: {}}),
+      );
+      await launchDetail(page, SAMPLE_TITLES.open);
+      await expect(page.getByText(t('detail.notFound.title'))).toBeVisible();
+    },
+  },
+  ...pdfScenes,
+  ...bookmarksScenes,
+];

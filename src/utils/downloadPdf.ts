@@ -50,6 +50,9 @@ async function downloadWithinLimit(
   storage: PdfStorage,
   request: DownloadRequest,
 ): Promise<number> {
+  if (request.signal.aborted) {
+    throw new Error(`Download of ${request.url} was aborted`);
+  }
   const controller = new AbortController();
   request.signal.addEventListener('abort', () => controller.abort());
   let minimumSizeBytes = 0;
@@ -59,7 +62,7 @@ async function downloadWithinLimit(
       progress.receivedBytes,
       progress.totalBytes ?? 0,
     );
-    if (minimumSizeBytes > MAX_PDF_BYTES || request.signal.aborted) {
+    if (minimumSizeBytes > MAX_PDF_BYTES) {
       controller.abort();
     } else {
       request.onProgress(progress);
