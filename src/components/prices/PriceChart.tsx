@@ -14,6 +14,8 @@ import {AppText} from '../ui/AppText';
 
 // Each label is centered under three months and names the middle one.
 const MONTHS_PER_LABEL = 3;
+// Four month labels and a four-digit price label must fit a 320 px screen.
+const MAX_LABEL_SCALE = 1.6;
 
 interface PriceChartProps {
   /** Oldest first. At least one has a value. */
@@ -29,6 +31,17 @@ function describeMedians(medians: MonthlyMedian[]): string {
         : `${formatDate(month, 'month')} ${formatKrw(krwPerM2)}`,
     )
     .join(', ');
+}
+
+function AxisLabel({text}: {text: string}) {
+  return (
+    <AppText
+      variant="caption"
+      tone="muted"
+      maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+      {text}
+    </AppText>
+  );
 }
 
 function Plot({
@@ -97,9 +110,10 @@ export function PriceChart({medians, selectedMonth}: PriceChartProps) {
       className="flex-row gap-2">
       <View className="h-40 items-end justify-around">
         {layout.ticks.map(({krwPerM2}) => (
-          <AppText key={krwPerM2} variant="caption" tone="muted">
-            {formatNumber(krwPerM2 / KRW_PER_MANWON)}
-          </AppText>
+          <AxisLabel
+            key={krwPerM2}
+            text={formatNumber(krwPerM2 / KRW_PER_MANWON)}
+          />
         ))}
       </View>
       <View className="flex-1">
@@ -108,9 +122,7 @@ export function PriceChart({medians, selectedMonth}: PriceChartProps) {
         </View>
         <View className="-mt-4 flex-row justify-around">
           {labeledMedians.map(({month}) => (
-            <AppText key={month} variant="caption" tone="muted">
-              {formatDate(month, 'month')}
-            </AppText>
+            <AxisLabel key={month} text={formatDate(month, 'month')} />
           ))}
         </View>
       </View>

@@ -7,7 +7,7 @@ import {AppText} from '../ui/AppText';
 import {Badge} from '../ui/Badge';
 
 // With enlarged text, the trailing value wraps to its own line.
-const LINE_CLASSES = 'flex-row flex-wrap items-start gap-x-3';
+const LINE_CLASSES = 'flex-row flex-wrap items-start gap-x-1.5';
 
 interface TransactionSummaryProps {
   transaction: Transaction;
@@ -26,7 +26,7 @@ export function TransactionSummary({
   return (
     <View className="gap-0.5 py-3">
       <View className={LINE_CLASSES}>
-        <View className="min-w-[50%] flex-1 flex-row flex-wrap items-center gap-x-1.5">
+        <View className="min-w-[50%] flex-1 flex-row flex-wrap items-center gap-x-1.5 pr-2">
           <AppText variant="bodyStrong" tone="heading" className="shrink">
             {title}
           </AppText>
