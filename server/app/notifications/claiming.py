@@ -17,6 +17,9 @@ from app.devices.enums import Platform
 from app.notifications.matching import Recipient, load_recipients
 from app.notifications.models import OutboxEntry, PushState
 
+# Large JSON columns that a push does not need.
+CONTENT_COLUMNS = ("source_content", "pdf_content", "lowest_prices")
+
 UPDATE_ENTRIES = text("""
     UPDATE push_outbox AS entry
     SET state = push.state, due_at = push.due_at, failure_count = push.failure_count
@@ -92,9 +95,7 @@ async def attach_announcements_and_recipients(
 
 async def load_without_content(session: AsyncSession, announcement_id: str) -> Announcement | None:
     attributes = class_mapper(Announcement).attrs
-    options = [
-        defer(attributes[name].class_attribute) for name in ("source_content", "pdf_content")
-    ]
+    options = [defer(attributes[name].class_attribute) for name in CONTENT_COLUMNS]
     return await session.get(Announcement, announcement_id, options=options)
 
 

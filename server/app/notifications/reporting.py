@@ -63,7 +63,7 @@ async def report_configured(context: ServerContext, platform: Platform) -> None:
 
 
 async def report_not_configured(context: ServerContext, platform: Platform) -> None:
-    logger.warning(
+    logger.info(
         "%s is not set, so pushes to %s devices stay pending",
         CREDENTIAL_VARIABLES[platform],
         platform,

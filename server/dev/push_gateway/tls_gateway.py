@@ -15,7 +15,7 @@ from app.config import Settings
 from app.notifications.senders.credentials import load_service_account
 from dev.loopback import LOOPBACK_HOST
 from dev.push_gateway import credentials
-from dev.push_gateway.apns import DEVICE_PATH_PREFIX, FakeApns
+from dev.push_gateway.apns import BUNDLE_ID, DEVICE_PATH_PREFIX, FakeApns
 from dev.push_gateway.fcm import FakeFcm
 from dev.push_gateway.http2_server import Http2ServerProtocol
 from dev.push_gateway.messages import GatewayRequest, GatewayResponse, PushListener
@@ -50,6 +50,7 @@ class TlsGateway:
             "apns_key_file": self.apns_key_file,
             "apns_key_id": credentials.APNS_KEY_ID,
             "apns_team_id": credentials.APNS_TEAM_ID,
+            "apns_topic": BUNDLE_ID,
         }
         return settings.model_copy(update=overrides)
 
