@@ -49,7 +49,8 @@ def create_app(settings: Settings | None = None, clock: Clock = get_current_time
             yield
 
     app = FastAPI(title="Jipkkachi API", version="1.0.0", lifespan=run_lifespan)
-    app.add_middleware(GZipMiddleware)
+    # The default level, 9, takes three times as long for about 10% fewer bytes.
+    app.add_middleware(GZipMiddleware, compresslevel=5)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
