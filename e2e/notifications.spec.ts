@@ -6,6 +6,7 @@ import {
 } from './support/app';
 import {expect, test} from './support/fixtures';
 import {listPushedIds, openAppWithAlerts} from './support/push';
+import {API_URL} from './support/urls';
 
 function getBanner(page) {
   return page.getByRole('region', {name: 'New announcement alert'});
@@ -58,7 +59,8 @@ test('lists an announcement that was posted while the app was closed as unread',
 }) => {
   await openOnboardedApp(page, {regions: ['41450']});
   await expect(getCards(page).first()).toBeVisible();
-  await page.goto('about:blank');
+  // Any other page closes the app, but the init script cannot use localStorage on about:blank.
+  await page.goto(`${API_URL}/health`);
   const {title} = await publishAnnouncement(page, {regionCode: '41450'});
 
   await page.goto('/');
