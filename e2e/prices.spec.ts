@@ -1,3 +1,4 @@
+import {SAMPLE_TITLES} from './support/detail';
 import {expect, test} from './support/fixtures';
 import {
   getComplexRows,
@@ -57,13 +58,13 @@ test('shows the deposit of an announcement above its nearby prices', async ({
   page,
   t,
 }) => {
-  await openNearbyPrices(page, t, 'gh-9101');
+  await openNearbyPrices(page, t, SAMPLE_TITLES.closingToday);
 
   await expect(page.getByText(/^Deposit 2,500만원 · Rent/)).toBeVisible();
 });
 
 test('returns from nearby prices to the announcement', async ({page, t}) => {
-  await openNearbyPrices(page, t, 'gh-9101');
+  await openNearbyPrices(page, t, SAMPLE_TITLES.closingToday);
 
   await page.getByRole('button', {name: 'Back'}).click();
 

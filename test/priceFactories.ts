@@ -1,6 +1,4 @@
-import type {SupplyUnit} from '../src/types/announcement.types';
 import type {Transaction} from '../src/types/price.types';
-import {buildUnitPrice} from './factories';
 
 /** A jeonse in Suwon's Jangan-gu in the month of `TODAY`. */
 export function buildTransaction(
@@ -18,23 +16,6 @@ export function buildTransaction(
     dealDate: '2027-01-05',
     isRenewal: false,
     isDirectDeal: false,
-    ...overrides,
-  };
-}
-
-export function buildSupplyUnit(
-  overrides: Partial<SupplyUnit> = {},
-): SupplyUnit {
-  return {
-    ...buildUnitPrice(),
-    complexName: null,
-    districtCode: '41117',
-    unitType: '26A',
-    category: '청년',
-    exclusiveAreaM2: 26.4,
-    units: 40,
-    isMinimumAmount: false,
-    pdfPageNumber: null,
     ...overrides,
   };
 }

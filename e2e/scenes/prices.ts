@@ -5,6 +5,7 @@ import {
   setAirplaneMode,
   stallApiRequests,
 } from '../support/app';
+import {SAMPLE_TITLES} from '../support/detail';
 import {
   getComplexRows,
   openNearbyPrices,
@@ -15,6 +16,7 @@ import {
 import type {Scene} from '../support/scene.types';
 
 const YEONCHEON = '41800';
+const PROVINCE_WIDE_TITLE = '예비입주자 정기 모집공고';
 
 async function openComplexList(page, t) {
   await openPrices(page, t);
@@ -104,15 +106,15 @@ export const pricesScenes: Scene[] = [
   },
   {
     name: 'prices-nearby',
-    open: (page, t) => openNearbyPrices(page, t, 'gh-9101'),
+    open: (page, t) => openNearbyPrices(page, t, SAMPLE_TITLES.closingToday),
   },
   {
     name: 'prices-nearby-districts',
-    open: (page, t) => openNearbyPrices(page, t, 'gh-9107'),
+    open: (page, t) => openNearbyPrices(page, t, SAMPLE_TITLES.fiveComplexes),
   },
   {
     name: 'prices-nearby-province',
-    open: (page, t) => openNearbyPrices(page, t, 'gh-9112'),
+    open: (page, t) => openNearbyPrices(page, t, PROVINCE_WIDE_TITLE),
   },
   {
     name: 'prices-complex',

@@ -1,7 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
-import {getCards, openOnboardedApp, openTab} from './app';
-import {API_URL} from './urls';
+import {openOnboardedApp, openTab} from './app';
+import {launchDetail, pressButton} from './detail';
 
 export function getComplexRows(page: Page) {
   return page.getByTestId('complex-row').filter({visible: true});
@@ -36,15 +36,9 @@ export async function selectPreviousMonth(page: Page, t: TFunction) {
 export async function openNearbyPrices(
   page: Page,
   t: TFunction,
-  announcementId: string,
+  title: string,
 ) {
-  const response = await page.request.get(
-    `${API_URL}/announcements/${announcementId}`,
-  );
-  const {title} = await response.json();
-  await openOnboardedApp(page);
-  await page.getByRole('searchbox').fill(title);
-  await getCards(page).filter({hasText: title}).click();
-  await page.getByRole('button', {name: t('detail.nearbyPrices')}).click();
+  await launchDetail(page, title);
+  await pressButton(page, t('detail.nearbyPrices'));
   await expect(getComplexRows(page).first()).toBeVisible();
 }

@@ -1,5 +1,5 @@
+import {buildSupplyUnit} from '../../test/detail';
 import {buildAnnouncement, HANAM, SUWON, YONGIN} from '../../test/factories';
-import {buildSupplyUnit} from '../../test/priceFactories';
 import {findComparisonUnit, listNearbyDistrictCodes} from './nearbyPrices';
 
 const JANGAN = '41111';

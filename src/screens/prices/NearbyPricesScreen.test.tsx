@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {launchList} from '../../../test/announcementList';
 import {navigateTo} from '../../../test/app';
+import {buildSupplyUnit} from '../../../test/detail';
 import {buildAnnouncement, HANAM, SUWON} from '../../../test/factories';
-import {buildSupplyUnit} from '../../../test/priceFactories';
 import {
   expectComplexRows,
   selectOption,
