@@ -41,7 +41,7 @@ function TimelineRow({entry, isLast}: TimelineRowProps) {
   const {t} = useTranslation();
   const {label, dateText, state} = entry;
   return (
-    <View accessible testID="timeline-row" className="flex-row gap-3">
+    <View accessible className="flex-row gap-3">
       <View className="w-6 items-center">
         <View className={`rounded-full ${MARKER_CLASSES[state]}`} />
         {!isLast && <View className="w-0.5 flex-1 bg-border" />}

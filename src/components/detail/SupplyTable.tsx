@@ -68,11 +68,12 @@ function TypeCell({unit}: {unit: SupplyUnit}) {
   );
 }
 
+/** Names its unit, because the count of a wrapped row is not under its column title. */
 function CountCell({count}: {count: number | null}) {
   const {t} = useTranslation();
   return count ? (
-    <AppText aria-label={t('detail.supply.unitCount', {count})}>
-      {formatNumber(count)}
+    <AppText variant="caption" className="text-right">
+      {t('detail.supply.unitCount', {count, countText: formatNumber(count)})}
     </AppText>
   ) : (
     <AppText aria-hidden tone="muted">

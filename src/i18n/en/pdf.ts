@@ -32,7 +32,7 @@ export const pdf: Translation<typeof korean> = {
       description: 'Free some space on your device and try again.',
     },
     tooLarge: {
-      title: 'This PDF is larger than 30 MB',
+      title: 'This PDF is larger than 30\u00a0MB',
       description: 'Large files open in the browser.',
     },
     unreadable: {

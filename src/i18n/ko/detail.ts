@@ -49,7 +49,7 @@ export const detail = {
       salePriceKrw: '분양가 {{amount}}',
     },
     minimumAmount: '{{amount}}부터',
-    unitCount: '{{count}}호',
+    unitCount: '{{countText}}호',
     unknownArea: '면적 공고문 확인',
     anyUnitType: '전체 주택형',
     otherComplex: '그 밖의 주택',

@@ -43,7 +43,7 @@ describe('supply table', () => {
     for (const text of [
       '16A 대학생',
       '16.9m² (5.1 pyeong)',
-      '20',
+      '20 units',
       '24만 7,680원/mo',
     ]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
