@@ -9,7 +9,7 @@ import {json} from 'node:stream/consumers';
 import {WebSocketServer} from 'ws';
 import type {paths} from '../src/api/schema';
 import type {ApiSchemas} from '../src/types/api.types';
-import {toSummary} from '../src/utils/announcementVersions';
+import {toSummary} from '../src/utils/announcements/announcementVersions';
 
 type ResponseBody<Path extends keyof paths> = paths[Path] extends {
   get: {responses: {200: {content: {'application/json': infer Body}}}};

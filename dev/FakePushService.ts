@@ -4,7 +4,7 @@ import type {
   PushService,
 } from '../src/adapters/PushService';
 import {createBufferedEmitter} from '../src/utils/createBufferedEmitter';
-import {readAnnouncementId} from '../src/utils/readAnnouncementId';
+import {readAnnouncementId} from '../src/utils/announcements/readAnnouncementId';
 
 /** A test sets the public fields, and calls the `emit` methods in place of the platform. */
 export class FakePushService implements PushService {

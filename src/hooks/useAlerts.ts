@@ -2,7 +2,7 @@ import {useEffect, useMemo} from 'react';
 import {useAnnouncementStore} from '../stores/announcement.store';
 import {setBaselineIds, usePrefsStore} from '../stores/prefs.store';
 import {useSeenStore} from '../stores/seen.store';
-import {type Alerts, selectAlerts} from '../utils/selectAlerts';
+import {type Alerts, selectAlerts} from '../utils/alerts/selectAlerts';
 
 /** The ids in the first list after onboarding, so that a new user starts with nothing unread. */
 function useBaselineIds(): string[] {

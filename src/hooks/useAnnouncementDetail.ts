@@ -13,8 +13,11 @@ import type {
   Announcement,
   AnnouncementDetail,
 } from '../types/announcement.types';
-import {applySummary, selectNewest} from '../utils/announcementVersions';
-import {readAnnouncementId} from '../utils/readAnnouncementId';
+import {
+  applySummary,
+  selectNewest,
+} from '../utils/announcements/announcementVersions';
+import {readAnnouncementId} from '../utils/announcements/readAnnouncementId';
 import {useIsOffline} from './useIsOffline';
 
 export type DetailFailure = 'notFound' | 'unreachable';

@@ -9,8 +9,8 @@ import type {Announcement, StatusFilter} from '../types/announcement.types';
 import {
   filterAnnouncements,
   groupByStatusFilter,
-} from '../utils/filterAnnouncements';
-import {sortAnnouncements} from '../utils/sortAnnouncements';
+} from '../utils/announcements/filterAnnouncements';
+import {sortAnnouncements} from '../utils/announcements/sortAnnouncements';
 
 interface AnnouncementListData {
   /** The announcements to display, in order. */

@@ -3,8 +3,11 @@ import {isNotFoundError} from '../api/client';
 import {fetchMonthlyPrices} from '../services/price.service';
 import type {DealType, MonthlyPrices} from '../types/price.types';
 import {createTextMatcher} from '../utils/createTextMatcher';
-import {listPriceMonths} from '../utils/priceMonths';
-import {getComplexKey, selectLatestPerComplex} from '../utils/transactions';
+import {listPriceMonths} from '../utils/prices/priceMonths';
+import {
+  getComplexKey,
+  selectLatestPerComplex,
+} from '../utils/prices/transactions';
 import {useToday} from './useClock';
 import {useRequest} from './useRequest';
 

@@ -8,7 +8,7 @@ import {
   usePdfStore,
 } from '../stores/pdf.store';
 import type {PdfFailure, PdfFile} from '../types/pdf.types';
-import {classifyPdfError, type PdfReference} from '../utils/downloadPdf';
+import {classifyPdfError, type PdfReference} from '../utils/detail/downloadPdf';
 import {useIsOffline} from './useIsOffline';
 
 type PdfFileState =

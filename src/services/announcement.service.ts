@@ -3,7 +3,7 @@ import type {
   AnnouncementDetail,
   AnnouncementList,
 } from '../types/announcement.types';
-import {isAnnouncement} from '../utils/isAnnouncement';
+import {isAnnouncement} from '../utils/announcements/isAnnouncement';
 
 export async function fetchAnnouncements(
   since: string | null,

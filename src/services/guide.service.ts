@@ -1,6 +1,6 @@
 import {apiClient} from '../api/client';
 import type {Guide} from '../types/guide.types';
-import {isGuide} from '../utils/isGuide';
+import {isGuide} from '../utils/guide/isGuide';
 
 export async function fetchGuide(): Promise<Guide> {
   const {data} = await apiClient.get<Guide>('/guide');

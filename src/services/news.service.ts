@@ -1,7 +1,7 @@
 import {apiClient} from '../api/client';
 import type {ApiSchemas} from '../types/api.types';
 import type {NewsItem} from '../types/news.types';
-import {isNewsItem} from '../utils/isNewsItem';
+import {isNewsItem} from '../utils/news/isNewsItem';
 
 /** Returns the newest first. */
 export async function fetchNews(): Promise<NewsItem[]> {

@@ -6,7 +6,7 @@ import type {
   DealType,
   MonthlyPrices,
 } from '../types/price.types';
-import {isTransaction} from '../utils/transactions';
+import {isTransaction} from '../utils/prices/transactions';
 
 export async function fetchMonthlyPrices(
   districtCode: string,

@@ -1,9 +1,9 @@
 import {fetchAnnouncements} from '../services/announcement.service';
 import type {Announcement} from '../types/announcement.types';
 import {createSerialTask} from '../utils/createSerialTask';
-import {isAnnouncement} from '../utils/isAnnouncement';
+import {isAnnouncement} from '../utils/announcements/isAnnouncement';
 import {toKoreanDate} from '../utils/koreanTime';
-import {mergeAnnouncements} from '../utils/mergeAnnouncements';
+import {mergeAnnouncements} from '../utils/announcements/mergeAnnouncements';
 import {createPersistedStore} from './createPersistedStore';
 
 interface AnnouncementState {

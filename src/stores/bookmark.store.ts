@@ -3,8 +3,8 @@ import type {
   AnnouncementDetail,
 } from '../types/announcement.types';
 import type {Bookmark} from '../types/bookmark.types';
-import {isNewer, toSummary} from '../utils/announcementVersions';
-import {isAnnouncement} from '../utils/isAnnouncement';
+import {isNewer, toSummary} from '../utils/announcements/announcementVersions';
+import {isAnnouncement} from '../utils/announcements/isAnnouncement';
 import {createPersistedStore} from './createPersistedStore';
 
 interface BookmarkState {

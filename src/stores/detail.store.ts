@@ -1,6 +1,6 @@
 import {t} from 'i18next';
 import {fetchAnnouncementDetail} from '../services/announcement.service';
-import {isNewer} from '../utils/announcementVersions';
+import {isNewer} from '../utils/announcements/announcementVersions';
 import {showToast} from '../utils/showToast';
 import {findBookmark, updateBookmark, useBookmarkStore} from './bookmark.store';
 import {createPersistedStore} from './createPersistedStore';

@@ -1,7 +1,7 @@
 // Each detail has its own key: it can be 60 kB, and Android cannot read a value above 2 MB.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {AnnouncementDetail} from '../types/announcement.types';
-import {isAnnouncement} from '../utils/isAnnouncement';
+import {isAnnouncement} from '../utils/announcements/isAnnouncement';
 
 export interface CachedDetail {
   detail: AnnouncementDetail;

@@ -2,7 +2,7 @@ import bundledGuide from '../assets/data/guide.json';
 import {fetchGuide} from '../services/guide.service';
 import type {Guide} from '../types/guide.types';
 import {createSerialTask} from '../utils/createSerialTask';
-import {isGuide} from '../utils/isGuide';
+import {isGuide} from '../utils/guide/isGuide';
 import {HOUR_MS} from '../utils/koreanTime';
 import {createPersistedStore} from './createPersistedStore';
 

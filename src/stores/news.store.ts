@@ -1,7 +1,7 @@
 import {fetchNews} from '../services/news.service';
 import type {NewsItem} from '../types/news.types';
 import {createSerialTask} from '../utils/createSerialTask';
-import {isNewsItem} from '../utils/isNewsItem';
+import {isNewsItem} from '../utils/news/isNewsItem';
 import {createPersistedStore} from './createPersistedStore';
 
 const MAX_CACHED_ITEMS = 100;

@@ -5,7 +5,7 @@ import {
   downloadPdf,
   type PdfDownloadOptions,
   type PdfReference,
-} from '../utils/downloadPdf';
+} from '../utils/detail/downloadPdf';
 import {showToast} from '../utils/showToast';
 import {
   deletePdfUnlessSaved,

@@ -1,8 +1,8 @@
 import type {Announcement} from '../types/announcement.types';
 import type {Bookmark} from '../types/bookmark.types';
-import {isNewer} from '../utils/announcementVersions';
+import {isNewer} from '../utils/announcements/announcementVersions';
 import {createSerialTask} from '../utils/createSerialTask';
-import {planReminders} from '../utils/planReminders';
+import {planReminders} from '../utils/alerts/planReminders';
 import {useAnnouncementStore} from './announcement.store';
 import {saveBookmark, useBookmarkStore} from './bookmark.store';
 import {refreshDetail, useDetailStore} from './detail.store';

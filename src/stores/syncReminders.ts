@@ -1,7 +1,7 @@
 import {t} from 'i18next';
 import type {ReminderScheduler} from '../adapters/ReminderScheduler';
 import {createSerialTask} from '../utils/createSerialTask';
-import {scheduleReminders} from '../utils/scheduleReminders';
+import {scheduleReminders} from '../utils/alerts/scheduleReminders';
 import {showToast} from '../utils/showToast';
 import {useBookmarkStore} from './bookmark.store';
 import {usePrefsStore} from './prefs.store';

@@ -20,7 +20,7 @@ import {createBufferedEmitter} from '../../utils/createBufferedEmitter';
 import {
   type NotificationData,
   readAnnouncementId,
-} from '../../utils/readAnnouncementId';
+} from '../../utils/announcements/readAnnouncementId';
 import type {PushMessage, PushService} from '../PushService';
 import {getPermission, requestPermission, setTapHandler} from './notifyKit';
 

@@ -3,7 +3,7 @@ import PushNotificationIOS, {
 } from '@react-native-community/push-notification-ios';
 import {Linking} from 'react-native';
 import {createBufferedEmitter} from '../../utils/createBufferedEmitter';
-import {readAnnouncementId} from '../../utils/readAnnouncementId';
+import {readAnnouncementId} from '../../utils/announcements/readAnnouncementId';
 import type {PushMessage, PushService} from '../PushService';
 import {getPermission, requestPermission, setTapHandler} from './notifyKit';
 

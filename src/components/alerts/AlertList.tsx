@@ -9,7 +9,7 @@ import {refreshAnnouncements} from '../../stores/announcement.store';
 import {usePrefsStore} from '../../stores/prefs.store';
 import {markAnnouncementsOpened} from '../../stores/seen.store';
 import type {Announcement} from '../../types/announcement.types';
-import type {Alerts} from '../../utils/selectAlerts';
+import type {Alerts} from '../../utils/alerts/selectAlerts';
 import {AnnouncementCard} from '../announcements/AnnouncementCard';
 import {UpcomingReminders} from '../reminders/UpcomingReminders';
 import {Chip} from '../ui/Chip';

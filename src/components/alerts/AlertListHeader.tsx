@@ -6,7 +6,7 @@ import {usePrefsStore} from '../../stores/prefs.store';
 import {
   formatFollowedRegions,
   formatFollowedSupplyTypes,
-} from '../../utils/formatFollowed';
+} from '../../utils/alerts/formatFollowed';
 import {Card} from '../ui/Card';
 import {ListRow} from '../ui/ListRow';
 import {NoticeBar} from '../ui/NoticeBar';

@@ -3,7 +3,7 @@ import type {
   Announcement,
   AnnouncementStatus,
 } from '../../types/announcement.types';
-import {deriveStatus} from '../../utils/deriveStatus';
+import {deriveStatus} from '../../utils/announcements/deriveStatus';
 import {Badge, type FillTone} from '../ui/Badge';
 
 const STATUS_TONES: Record<AnnouncementStatus, FillTone> = {

@@ -3,12 +3,12 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type AccessibilityProps, View} from 'react-native';
 import type {Announcement} from '../../types/announcement.types';
-import {findLowestPrice} from '../../utils/findLowestPrice';
+import {findLowestPrice} from '../../utils/announcements/findLowestPrice';
 import {
   formatApplicationWindow,
   formatRegions,
   getCountdown,
-} from '../../utils/formatAnnouncement';
+} from '../../utils/announcements/formatAnnouncement';
 import {AppText} from '../ui/AppText';
 import {Badge} from '../ui/Badge';
 import {Card} from '../ui/Card';

@@ -9,7 +9,7 @@ import {
 } from '../../stores/bookmark.store';
 import {findLoadedDetail, useDetailStore} from '../../stores/detail.store';
 import type {Announcement} from '../../types/announcement.types';
-import {planReminders} from '../../utils/planReminders';
+import {planReminders} from '../../utils/alerts/planReminders';
 import {showToast} from '../../utils/showToast';
 import {IconButton} from '../ui/IconButton';
 import {removeBookmarkWithUndo} from './removeBookmarkWithUndo';

@@ -6,7 +6,7 @@ import {
   buildTimeline,
   type StepState,
   type TimelineEntry,
-} from '../../utils/timeline';
+} from '../../utils/detail/timeline';
 import {AppText} from '../ui/AppText';
 import {Badge} from '../ui/Badge';
 import {Card} from '../ui/Card';

@@ -6,7 +6,7 @@ import {
   groupByComplex,
   selectAmountFields,
   summarizeComplex,
-} from '../../utils/supplyTable';
+} from '../../utils/detail/supplyTable';
 import {AccordionItem} from '../ui/AccordionItem';
 import {AppText} from '../ui/AppText';
 import {Card} from '../ui/Card';

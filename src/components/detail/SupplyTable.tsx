@@ -3,7 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {SupplyType, SupplyUnit} from '../../types/announcement.types';
 import {formatArea, formatNumber} from '../../utils/formatNumber';
-import {type AmountField, formatAmountLines} from '../../utils/supplyTable';
+import {
+  type AmountField,
+  formatAmountLines,
+} from '../../utils/detail/supplyTable';
 import {AppText} from '../ui/AppText';
 import {Divider} from '../ui/Divider';
 import {ExpandableRows} from '../ui/ExpandableRows';

@@ -2,7 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useCurrentMinute, useToday} from '../../hooks/useClock';
 import type {Announcement} from '../../types/announcement.types';
-import {describeWindow, getWindowProgress} from '../../utils/describeWindow';
+import {
+  describeWindow,
+  getWindowProgress,
+} from '../../utils/detail/describeWindow';
 import {formatDay} from '../../utils/formatDate';
 import {AppText} from '../ui/AppText';
 import {Card} from '../ui/Card';

@@ -1,7 +1,7 @@
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FAQ_TOPICS} from '../../constants/faqTopics';
-import type {GuideMatches} from '../../utils/searchGuide';
+import type {GuideMatches} from '../../utils/guide/searchGuide';
 import {AppText} from '../ui/AppText';
 import {SectionHeader} from '../ui/SectionHeader';
 import {StateMessage} from '../ui/StateMessage';

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import type {NewsItem} from '../../types/news.types';
-import {formatNewsDate} from '../../utils/formatNewsDate';
+import {formatNewsDate} from '../../utils/news/formatNewsDate';
 import {openWebLink} from '../../utils/openWebLink';
 import {AppText} from '../ui/AppText';
 import {Icon} from '../ui/Icon';

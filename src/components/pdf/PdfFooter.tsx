@@ -4,7 +4,7 @@ import {useAdapters} from '../../adapters/AdaptersContext';
 import {markPdfSaved} from '../../stores/pdf.store';
 import type {Announcement} from '../../types/announcement.types';
 import type {PdfFile} from '../../types/pdf.types';
-import {shareAnnouncementPdf} from '../../utils/shareAnnouncement';
+import {shareAnnouncementPdf} from '../../utils/detail/shareAnnouncement';
 import {AppText} from '../ui/AppText';
 import {Button} from '../ui/Button';
 import {Icon} from '../ui/Icon';

@@ -4,7 +4,7 @@ import type {
   SupplyUnit,
 } from '../../types/announcement.types';
 import {formatArea, formatKrw} from '../../utils/formatNumber';
-import {findComparisonUnit} from '../../utils/nearbyPrices';
+import {findComparisonUnit} from '../../utils/prices/nearbyPrices';
 import {AppText} from '../ui/AppText';
 import {Card} from '../ui/Card';
 

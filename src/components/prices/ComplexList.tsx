@@ -5,7 +5,7 @@ import {FlatList, type ListRenderItemInfo, Pressable} from 'react-native';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import type {Transaction} from '../../types/price.types';
 import {formatDate} from '../../utils/formatDate';
-import {getComplexKey, getDealMonth} from '../../utils/transactions';
+import {getComplexKey, getDealMonth} from '../../utils/prices/transactions';
 import {CardRow} from '../ui/CardRow';
 import {KEYBOARD_SCROLL_PROPS} from '../ui/ScreenScrollView';
 import {TransactionSummary} from './TransactionSummary';

@@ -1,7 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useLanguage} from '../../hooks/useLanguage';
-import {findRegionOfDistrict, getDistrictName} from '../../utils/districts';
+import {
+  findRegionOfDistrict,
+  getDistrictName,
+} from '../../utils/prices/districts';
 import {type Region, REGIONS} from '../../utils/regions';
 import {Chip} from '../ui/Chip';
 import {DividedCard} from '../ui/DividedCard';

@@ -9,7 +9,7 @@ import {
   filterByMonth,
   getDealMonth,
   getKrwPerM2,
-} from '../../utils/transactions';
+} from '../../utils/prices/transactions';
 import {AppText} from '../ui/AppText';
 import {CardRow} from '../ui/CardRow';
 import {SectionHeader} from '../ui/SectionHeader';

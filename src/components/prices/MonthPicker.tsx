@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useToday} from '../../hooks/useClock';
 import {formatDate} from '../../utils/formatDate';
-import {listPriceMonths} from '../../utils/priceMonths';
+import {listPriceMonths} from '../../utils/prices/priceMonths';
 import {Chip} from '../ui/Chip';
 import {Sheet} from '../ui/Sheet';
 

@@ -9,7 +9,10 @@ import {
   formatNumber,
   KRW_PER_MANWON,
 } from '../../utils/formatNumber';
-import {type ChartLayout, layoutPriceChart} from '../../utils/layoutPriceChart';
+import {
+  type ChartLayout,
+  layoutPriceChart,
+} from '../../utils/prices/layoutPriceChart';
 import {AppText} from '../ui/AppText';
 
 // Each label is centered under three months and names the middle one.

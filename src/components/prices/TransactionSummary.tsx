@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Transaction} from '../../types/price.types';
 import {formatKrw} from '../../utils/formatNumber';
-import {formatAreaAndFloor} from '../../utils/formatTransaction';
+import {formatAreaAndFloor} from '../../utils/prices/formatTransaction';
 import {AppText} from '../ui/AppText';
 import {Badge} from '../ui/Badge';
 

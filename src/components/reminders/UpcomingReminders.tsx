@@ -6,7 +6,7 @@ import {useReminderSetting} from '../../hooks/useReminderSetting';
 import {useBookmarkStore} from '../../stores/bookmark.store';
 import {formatDay} from '../../utils/formatDate';
 import {toKoreanDate, toKoreanTime} from '../../utils/koreanTime';
-import {planReminders, type Reminder} from '../../utils/planReminders';
+import {planReminders, type Reminder} from '../../utils/alerts/planReminders';
 import {AppText} from '../ui/AppText';
 import {Card} from '../ui/Card';
 import {ExpandableRows} from '../ui/ExpandableRows';

@@ -4,7 +4,7 @@ import {updatePrefs, usePrefsStore} from '../../stores/prefs.store';
 import {
   formatFollowedRegions,
   formatFollowedSupplyTypes,
-} from '../../utils/formatFollowed';
+} from '../../utils/alerts/formatFollowed';
 import {RemindersSwitchRow} from '../reminders/RemindersSwitchRow';
 import {Card} from '../ui/Card';
 import {SwitchRow} from '../ui/SwitchRow';

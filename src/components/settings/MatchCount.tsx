@@ -5,7 +5,7 @@ import type {FollowedSelection} from '../../types/prefs.types';
 import {
   countRecentMatches,
   MATCH_COUNT_PERIOD_DAYS,
-} from '../../utils/selectAlerts';
+} from '../../utils/alerts/selectAlerts';
 import {AppText} from '../ui/AppText';
 
 /** Hidden until the list has been synced, because a count of 0 would be wrong. */

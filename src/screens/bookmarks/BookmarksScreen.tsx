@@ -11,7 +11,7 @@ import {useToday} from '../../hooks/useClock';
 import {useReturnToList} from '../../hooks/useReturnToList';
 import {useBookmarkStore} from '../../stores/bookmark.store';
 import type {Bookmark} from '../../types/bookmark.types';
-import {sortAnnouncements} from '../../utils/sortAnnouncements';
+import {sortAnnouncements} from '../../utils/announcements/sortAnnouncements';
 
 function sortBookmarks(bookmarks: Bookmark[], today: string): Bookmark[] {
   const items = bookmarks.map(bookmark => ({

@@ -22,7 +22,7 @@ import {useRefreshControl} from '../../hooks/useRefreshControl';
 import type {RootScreenProps} from '../../navigation/navigation.types';
 import {markAnnouncementsOpened} from '../../stores/seen.store';
 import type {AnnouncementDetail} from '../../types/announcement.types';
-import {shareAnnouncement} from '../../utils/shareAnnouncement';
+import {shareAnnouncement} from '../../utils/detail/shareAnnouncement';
 
 function DetailSections({detail}: {detail: AnnouncementDetail}) {
   const {t} = useTranslation();

@@ -8,7 +8,7 @@ import {SearchField} from '../../components/ui/SearchField';
 import {TabHeader} from '../../components/ui/TabHeader';
 import {useGuide} from '../../hooks/useGuide';
 import {useLanguage} from '../../hooks/useLanguage';
-import {searchGuide} from '../../utils/searchGuide';
+import {searchGuide} from '../../utils/guide/searchGuide';
 
 export function GuideScreen() {
   const {t} = useTranslation();

@@ -11,7 +11,7 @@ import {StackHeader} from '../../components/ui/StackHeader';
 import {useComplexHistory} from '../../hooks/useComplexHistory';
 import {useLanguage} from '../../hooks/useLanguage';
 import type {RootScreenProps} from '../../navigation/navigation.types';
-import {getDistrictName} from '../../utils/districts';
+import {getDistrictName} from '../../utils/prices/districts';
 
 export function ComplexScreen({route}: RootScreenProps<'Complex'>) {
   const {query, initialMonth} = route.params;

@@ -8,8 +8,8 @@ import {StackHeader} from '../../components/ui/StackHeader';
 import {useAnnouncementDetail} from '../../hooks/useAnnouncementDetail';
 import {useUserRegions} from '../../hooks/useUserRegions';
 import type {RootScreenProps} from '../../navigation/navigation.types';
-import {listDistrictCodes} from '../../utils/districts';
-import {listNearbyDistrictCodes} from '../../utils/nearbyPrices';
+import {listDistrictCodes} from '../../utils/prices/districts';
+import {listNearbyDistrictCodes} from '../../utils/prices/nearbyPrices';
 
 export function NearbyPricesScreen({route}: RootScreenProps<'NearbyPrices'>) {
   const {t} = useTranslation();

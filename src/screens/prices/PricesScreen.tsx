@@ -4,7 +4,7 @@ import {PricesBody} from '../../components/prices/PricesBody';
 import {Screen} from '../../components/ui/Screen';
 import {TabHeader} from '../../components/ui/TabHeader';
 import {useUserRegions} from '../../hooks/useUserRegions';
-import {listDistrictCodes} from '../../utils/districts';
+import {listDistrictCodes} from '../../utils/prices/districts';
 
 export function PricesScreen() {
   const {t} = useTranslation();
