@@ -31,15 +31,16 @@ NOTICE_TITLE_PATTERN = re.compile(
 )
 PROPERTY_TRADE_PATTERN = re.compile("용지(?![구역원])|토지(?!임대부|주택공사)|매입공고")
 APPLICANT_PATTERN = re.compile("입주자|입점자|임차인")
-PARENTHESIS_PATTERN = re.compile(r"(?<=.)\([^()]*\)")
+# Text in parentheses after the start of a title, or a tag about the date of the results.
+REMARK_PATTERN = re.compile(r"(?<=.)\([^()]*\)|[\[(]\w*발표일\w*[\])]")
 
 CORRECTION_TAG = r"[\[(【] ?(?:\d+차 ?|재)?(?:정정|수정|변경) ?(?:공고)? ?(?:\d+차?)?[\])】]"
 CANCELLATION_TAG = r"[\[(【] ?(?:공고|모집)? ?(?:취소|중단|철회) ?(?:공고)? ?[\])】]"
 CLOSING_TAG = r"[\[(【] ?(?:조기)? ?(?:접수|모집)? ?마감 ?[\])】]"
 CORRECTION_PATTERN = re.compile(f"{CORRECTION_TAG}|정정공고")
-CANCELLATION_PATTERN = re.compile(
-    f"{CANCELLATION_TAG}|(?:취소|중단)공고|(?:공고|모집)취소(?![분세])"
-)
+# A repost can name the cancellation as its reason: `공고 취소에 따른 재공고`.
+CANCELLATION_PHRASE = "(?:(?:취소|중단)공고|(?:공고|모집)취소(?![분세]))(?!.*재(?:공고|모집))"
+CANCELLATION_PATTERN = re.compile(f"{CANCELLATION_TAG}|{CANCELLATION_PHRASE}")
 CLOSING_PATTERN = re.compile(CLOSING_TAG)
 VERSION_TAG_PATTERN = re.compile(f"{CORRECTION_TAG}|{CANCELLATION_TAG}|{CLOSING_TAG}")
 
@@ -55,8 +56,7 @@ def classify_supply_type(type_name: str, title: str) -> SupplyType:
 
 def is_recruitment(type_name: str, title: str) -> bool:
     """False for results, notices, land sales, day-care centers and purchases of buildings."""
-    # A remark in parentheses, such as the date of the results, is not the post's subject.
-    subject = PARENTHESIS_PATTERN.sub("", VERSION_TAG_PATTERN.sub("", remove_whitespace(title)))
+    subject = REMARK_PATTERN.sub("", VERSION_TAG_PATTERN.sub("", remove_whitespace(title)))
     if NON_HOUSING_TYPE_PATTERN.search(type_name) or NOTICE_TITLE_PATTERN.search(subject):
         return False
     return bool(APPLICANT_PATTERN.search(subject)) or not PROPERTY_TRADE_PATTERN.search(subject)

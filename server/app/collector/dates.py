@@ -68,6 +68,12 @@ def parse_period(text: str, reference_date: date | None = None) -> Period | None
     return next(iter(find_periods(text, reference_date)), None)
 
 
+def parse_period_field(text: str, reference_date: date | None = None) -> Period | None:
+    """Read a field that holds one period. An unrecognized range separator loses neither date."""
+    periods = find_periods(text, reference_date)
+    return merge_periods(periods) if periods else None
+
+
 def parse_date(text: str, reference_date: date | None = None) -> date | None:
     """Return the first date in `text`."""
     period = parse_period(text, reference_date)

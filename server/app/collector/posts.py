@@ -1,6 +1,5 @@
 """The values that source parsers produce. A post is one site's copy of one announcement version."""
 
-import re
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 from datetime import date
@@ -12,12 +11,9 @@ from pydantic import BaseModel
 from app.announcements.content import AnnouncementContent
 from app.announcements.enums import SourceStatus, SupplyType
 from app.collector.attachments import Attachment
-from app.collector.dates import Period, parse_date
+from app.collector.dates import Period
 from app.collector.http_client import ParseError
 from app.regions.matching import Location
-
-# An identifier becomes part of URLs and file names. `0` and `-` are placeholders.
-SOURCE_ID_PATTERN = re.compile(r"(?![0-]+$)[0-9A-Za-z-]{1,40}")
 
 RowT = TypeVar("RowT")
 
@@ -33,6 +29,11 @@ class Site(StrEnum):
 class PostId(NamedTuple):
     site: Site
     source_id: str
+
+    @property
+    def sort_key(self) -> tuple[int, str]:
+        """Orders the identifiers of one site numerically."""
+        return len(self.source_id), self.source_id
 
 
 class PostDetail(BaseModel):
@@ -69,6 +70,16 @@ class ListRow(BaseModel):
     # Set by a source whose list already holds the whole post.
     embedded_detail: PostDetail | None = None
 
+    @property
+    def post_id(self) -> PostId:
+        return PostId(self.site, self.source_id)
+
+    @property
+    def provider_post_id(self) -> PostId:
+        """The id on the provider's own site if 마이홈 links to it, and `post_id` otherwise."""
+        provider_ids = (item for item in self.linked_ids if item.site is not Site.MYHOME)
+        return next(provider_ids, self.post_id)
+
 
 @dataclass(frozen=True)
 class ListPage:
@@ -88,32 +99,3 @@ def parse_list_rows(
         except ParseError as error:
             row_errors.append(f"list row {row_number}: {error}")
     return ListPage(rows, row_errors, has_next_page)
-
-
-def require_text(field_name: str, value: str) -> str:
-    if not value:
-        raise ParseError(f"{field_name} is missing")
-    return value
-
-
-def is_source_id(value: str) -> bool:
-    return SOURCE_ID_PATTERN.fullmatch(value) is not None
-
-
-def require_source_id(field_name: str, value: str) -> str:
-    if not is_source_id(value):
-        raise ParseError(f"{field_name}={value!r} is not an identifier")
-    return value
-
-
-def require_date(field_name: str, value: str) -> date:
-    parsed_date = parse_date(value)
-    if parsed_date is None:
-        raise ParseError(f"{field_name}={value!r} is not a date in year, month, day order")
-    return parsed_date
-
-
-def parse_optional_date(field_name: str, value: str) -> date | None:
-    """Sources write an absent date as `-`, a word, or the year 9999 or 2999."""
-    is_absent = not any(map(str.isdigit, value)) or value.startswith(("9999", "2999", "0000"))
-    return None if is_absent else require_date(field_name, value)

@@ -36,6 +36,14 @@ def test_reads_every_record(samples_directory, file_name, expected_record_count)
     assert group_records(records).row_errors == []
 
 
+def test_uijeongbu_sale_with_a_namyangju_address_includes_uijeongbu(samples_directory):
+    reply = parse_reply((samples_directory / "myhome/sale_national_202611.json").read_bytes())
+
+    [row] = [row for row in group_records(reply.records).rows if row.source_id == "1518"]
+
+    assert "41150" in [item.region_code for item in row.embedded_detail.complex_locations]
+
+
 @pytest.mark.parametrize("source_names", [("lh", "myhome_rental"), ("myhome_rental", "lh")])
 async def test_merges_three_copies_among_14_lh_and_9_myhome_announcements(
     context, sites, source_names

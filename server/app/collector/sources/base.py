@@ -1,13 +1,16 @@
 """The interface between the pipeline and a source."""
 
 from datetime import date
-from typing import Protocol
+from typing import ClassVar, Protocol
 
 from app.collector.posts import ListPage, ListRow, PostDetail
 
 
 class Source(Protocol):
     """One list of posts. A failed request raises `UpstreamError`; it is never an empty result."""
+
+    # If true, the list never becomes empty, except through a fault of the source.
+    lists_closed_posts: ClassVar[bool]
 
     @property
     def name(self) -> str:

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator
 from datetime import date
+from itertools import pairwise
 
 from app.announcements.enums import ScheduleStepKind
 from app.collector.dates import find_periods
@@ -22,6 +23,9 @@ CONTINUATION_PATTERN = re.compile(
     rf"{BULLET}(?:{QUALIFIER})"
     r"|(?:[^가-힣(]|\([^()]*\)|[년월일화수목금토요시분]|오전|오후|부터|까지)+(?:※|$)"
 )
+# Neither a footnote nor a remark between two ranks ends the section.
+FOOTNOTE_MARKERS = ("※", "*")
+REMARK_MARKERS = ("→", "⇒", "☞")
 OTHER_STEP_PATTERN = re.compile("발표|서류|계약|열람|개방")
 TARGET_PATTERN = re.compile(
     r"\d[\d, ·~]*순위|(?:우선|일반|특별) ?공급|온라인|인터넷|현장|방문|우편"
@@ -30,6 +34,8 @@ TARGET_PATTERN = re.compile(
 OFFICE_LINE_PATTERN = re.compile(
     r"접수처|제출처|장소|우편|방문|본사|보내실|(?:문의|센터|주소|기관).*[로길] ?\d"
 )
+OFFICE_HEADING_PATTERN = re.compile(r"(?:접수처|제출처|장소|보내실 ?곳)\W*$")
+OFFICE_NAME_PATTERN = re.compile(r"[가-힣]{1,10}(?: 주거복지)?(?:센터|지사|사업[단소]|본부)")
 
 
 def find_application_entries(lines: list[str], posted_date: date) -> list[ScheduleEntry]:
@@ -54,9 +60,11 @@ def iterate_application_lines(lines: list[str]) -> Iterator[str]:
     for line in lines:
         compact_line = remove_whitespace(line)
         is_heading = APPLICATION_HEADING_PATTERN.match(compact_line)
-        if not is_heading and line.startswith(("※", "*")):
+        if not is_heading and line.startswith(FOOTNOTE_MARKERS):
             continue
         is_continuation = is_in_section and CONTINUATION_PATTERN.match(compact_line)
+        if not (is_heading or is_continuation) and line.startswith(REMARK_MARKERS):
+            continue
         is_in_section = bool(is_heading or is_continuation)
         if is_in_section:
             yield remove_footnote(line)
@@ -69,7 +77,7 @@ def remove_footnote(line: str) -> str:
 def find_text_locations(lines: list[str]) -> list[Location]:
     return deduplicate_locations(
         location
-        for line in lines
-        if not OFFICE_LINE_PATTERN.search(line)
-        for location in find_locations(line)
+        for previous_line, line in pairwise(["", *lines])
+        if not (OFFICE_LINE_PATTERN.search(line) or OFFICE_HEADING_PATTERN.search(previous_line))
+        for location in find_locations(OFFICE_NAME_PATTERN.sub(" ", line))
     )

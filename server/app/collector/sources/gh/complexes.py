@@ -8,13 +8,15 @@ from bs4 import Tag
 
 from app.announcements.content import SupplyUnit
 from app.announcements.enums import ScheduleStepKind
-from app.collector.dates import parse_period
+from app.collector.dates import parse_period_field
+from app.collector.http_client import ParseError
 from app.collector.schedule import ScheduleEntry
 from app.collector.sources.gh.markup import read_fields, read_label, read_text
 from app.collector.supply import assign_location, parse_decimal, parse_integer, split_unit_label
 from app.regions.matching import Location, locate_complex
 
 TAB_ID_PATTERN = re.compile(r"^tab\d+$")
+NAME_LABEL = "지구명"
 # The first keyword in a label decides: 서류제출대상자 발표일 contains three of them.
 STEP_KIND_BY_KEYWORD = {
     "대상자": ScheduleStepKind.SHORTLIST_RESULT,
@@ -39,8 +41,12 @@ def parse_complexes(root: Tag, posted_date: date) -> list[Complex]:
 
 
 def parse_complex(tab: Tag, posted_date: date) -> Complex:
+    # Only the first name and address would be read, so the other regions would get no push.
+    name_count = [read_label(header) for header in tab.select("th[scope=row]")].count(NAME_LABEL)
+    if name_count > 1:
+        raise ParseError(f"the page has {name_count} complexes that are not in separate tabs")
     fields = read_fields(tab)
-    name = fields.get("지구명", "")
+    name = fields.get(NAME_LABEL, "")
     location = locate_complex(name, fields.get("소재지", ""))
     units = [unit for table in tab.find_all("table") for unit in parse_unit_table(table, name)]
     entries = [parse_schedule_item(item, name, posted_date) for item in tab.select("li.mt5")]
@@ -83,8 +89,9 @@ def parse_amount(header: str, text: str) -> int | None:
 
 
 def parse_schedule_item(item: Tag, complex_name: str, posted_date: date) -> ScheduleEntry | None:
-    label, _, period_text = read_text(item).partition(":")
-    period = parse_period(period_text, posted_date)
+    text = read_text(item)
+    label = (read_text(item.b) or text).partition(":")[0]
+    period = parse_period_field(text.removeprefix(label), posted_date)
     if period is None:
         return None
     kinds = (kind for keyword, kind in STEP_KIND_BY_KEYWORD.items() if keyword in label)

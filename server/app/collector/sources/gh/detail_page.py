@@ -9,7 +9,8 @@ from app.announcements.content import AnnouncementContent
 from app.announcements.enums import ScheduleStepKind
 from app.collector.attachments import Attachment, select_announcement_pdf
 from app.collector.dates import Period, find_periods
-from app.collector.posts import ListRow, PostDetail, require_date, require_text
+from app.collector.fields import require_date, require_text
+from app.collector.posts import ListRow, PostDetail
 from app.collector.schedule import ScheduleEntry, build_schedule_steps, get_application_window
 from app.collector.sources.gh.boards import OFFICIAL_URL
 from app.collector.sources.gh.body_text import find_application_entries, find_text_locations
@@ -86,7 +87,7 @@ def select_window_entries(
         [entry for entry in applications if "온라인" in entry.label],
         find_application_entries(lines, posted_date),
         applications,
-        parse_office_entries(offices),
+        parse_office_entries(offices, posted_date),
     ):
         if entries := [entry for entry in candidates if not ends_before(entry.period, posted_date)]:
             return entries
@@ -97,11 +98,13 @@ def ends_before(period: Period, limit_date: date) -> bool:
     return period.end_date is not None and period.end_date < limit_date
 
 
-def parse_office_entries(offices: list[Tag]) -> list[ScheduleEntry]:
+def parse_office_entries(offices: list[Tag], posted_date: date) -> list[ScheduleEntry]:
+    """An unused field can hold a placeholder date that is not after `posted_date`."""
     return [
         ScheduleEntry(ScheduleStepKind.APPLICATION, OFFICE_PERIOD_LABEL, period)
         for office in offices
         for period in find_periods(read_fields(office).get("접수처운영기간", ""))
+        if (period.end_date or date.max) > posted_date
     ]
 
 

@@ -12,17 +12,9 @@ from app.collector.classification import (
     is_recruitment,
     is_revision_title,
 )
+from app.collector.fields import parse_optional_date, require_date, require_source_id, require_text
 from app.collector.http_client import ParseError
-from app.collector.posts import (
-    ListPage,
-    ListRow,
-    Site,
-    parse_list_rows,
-    parse_optional_date,
-    require_date,
-    require_source_id,
-    require_text,
-)
+from app.collector.posts import ListPage, ListRow, Site, parse_list_rows
 from app.collector.sources.gh.boards import OFFICIAL_URL, PROVIDER, Board, find_board
 from app.collector.sources.gh.markup import parse_document, read_attribute, read_label, read_text
 

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, replace
 from datetime import date
+from typing import ClassVar
 
 from app.collector.http_client import UpstreamClient
 from app.collector.posts import ListPage, ListRow, PostDetail
@@ -12,6 +13,8 @@ from app.collector.sources.gh.list_page import parse_list_page
 
 @dataclass(frozen=True)
 class GhSource:
+    lists_closed_posts: ClassVar[bool] = True
+
     client: UpstreamClient
     base_url: str
     board: Board

@@ -8,16 +8,8 @@ from app.collector.classification import (
     is_recruitment,
     is_revision_title,
 )
-from app.collector.posts import (
-    ListPage,
-    ListRow,
-    Site,
-    parse_list_rows,
-    parse_optional_date,
-    require_date,
-    require_source_id,
-    require_text,
-)
+from app.collector.fields import parse_optional_date, require_date, require_source_id, require_text
+from app.collector.posts import ListPage, ListRow, Site, parse_list_rows
 from app.collector.sources.data_go_kr import Record
 from app.collector.sources.lh.envelope import OFFICIAL_URL, PROVIDER, parse_data_sets
 from app.collector.supply import parse_integer

@@ -1,7 +1,7 @@
 """Reads `dsSplScdl`, which has one row per complex for rentals and per category for sales."""
 
 from app.announcements.enums import ScheduleStepKind
-from app.collector.dates import Period, is_valid_period, parse_date, parse_period
+from app.collector.dates import Period, is_valid_period, parse_date, parse_period_field
 from app.collector.schedule import APPLICATION_LABEL, ScheduleEntry
 from app.collector.sources.data_go_kr import Record
 
@@ -36,7 +36,7 @@ def parse_schedule_record(record: Record) -> list[ScheduleEntry]:
 def read_application_period(record: Record) -> Period | None:
     """`ACP_DTTM` repeats the dates with times of day, or holds only `~`."""
     dated_period = read_period(record, "SBSC_ACP_ST_DT", "SBSC_ACP_CLSG_DT")
-    return parse_period(record["ACP_DTTM"]) or dated_period
+    return parse_period_field(record["ACP_DTTM"]) or dated_period
 
 
 def read_period(record: Record, start_field: str, end_field: str) -> Period | None:

@@ -3,6 +3,7 @@
 import asyncio
 from dataclasses import dataclass
 from datetime import date
+from typing import ClassVar
 
 from app.collector.posts import ListPage, ListRow, PostDetail
 from app.collector.sources.data_go_kr import Gateway
@@ -19,6 +20,8 @@ MAX_REQUESTS_PER_SECOND = 30
 
 @dataclass(frozen=True)
 class LhSource:
+    lists_closed_posts: ClassVar[bool] = True
+
     gateway: Gateway
     name: str
 

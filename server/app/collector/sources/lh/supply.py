@@ -7,14 +7,11 @@ from app.announcements.content import SupplyUnit
 from app.collector.sources.data_go_kr import Record
 from app.collector.sources.lh.envelope import DataSets
 from app.collector.supply import assign_location, parse_decimal, parse_integer, split_unit_label
-from app.regions.matching import (
-    Location,
-    is_outside_gyeonggi,
-    locate_address,
-    locate_name,
-)
+from app.regions.matching import Location, is_outside_gyeonggi, locate_address, locate_name
 
 SUPPLY_DATA_SET_PATTERN = re.compile(r"dsList\d*")
+# Some 매입임대 rows have their district only in the name: `매입다가구(인천계양구)`.
+DISTRICT_SUFFIX_PATTERN = re.compile(r"매입.*\(([가-힣 ]+[시군구])\)$")
 
 
 def parse_supply_units(data_sets: DataSets, addresses: Mapping[str, str]) -> list[SupplyUnit]:
@@ -27,11 +24,16 @@ def parse_supply_units(data_sets: DataSets, addresses: Mapping[str, str]) -> lis
         for record in data_sets[data_set_name]:
             unit = parse_supply_record(record, is_sale)
             name = unit.complex_name or ""
-            address = addresses.get(name) or read_first(record, "SGG_NM", "CNP_NM")
+            address = addresses.get(name) or read_district_name(record, name)
             if unit != SupplyUnit() and not is_outside_gyeonggi(address):
                 location = locate_address(address) or common_location or locate_name(name)
                 units.append(assign_location(unit, location))
     return units
+
+
+def read_district_name(record: Record, complex_name: str) -> str:
+    match = DISTRICT_SUFFIX_PATTERN.search(complex_name)
+    return read_first(record, "SGG_NM", "CNP_NM") or (match[1] if match else "")
 
 
 def find_common_location(addresses: Mapping[str, str]) -> Location | None:

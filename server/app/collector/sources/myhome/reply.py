@@ -14,20 +14,15 @@ from app.collector.classification import (
     is_revision_title,
 )
 from app.collector.dates import Period, is_valid_period, parse_period
-from app.collector.http_client import ParseError
-from app.collector.posts import (
-    ListPage,
-    ListRow,
-    PostDetail,
-    PostId,
-    Site,
+from app.collector.fields import (
     is_source_id,
-    parse_list_rows,
     parse_optional_date,
     require_date,
     require_source_id,
     require_text,
 )
+from app.collector.http_client import ParseError
+from app.collector.posts import ListPage, ListRow, PostDetail, PostId, Site, parse_list_rows
 from app.collector.schedule import (
     APPLICATION_LABEL,
     ScheduleEntry,
@@ -40,8 +35,10 @@ from app.collector.urls import parse_web_url
 from app.regions.matching import (
     Location,
     deduplicate_locations,
+    find_locations,
     is_outside_gyeonggi,
     locate_complex,
+    locate_name,
 )
 from app.text import clean_text
 
@@ -136,7 +133,9 @@ def parse_detail(all_records: list[Record]) -> PostDetail:
         content=AnnouncementContent(
             supply_units=units, schedule_steps=build_schedule_steps(entries)
         ),
-        complex_locations=deduplicate_locations(map(locate_record, records)),
+        complex_locations=deduplicate_locations(
+            [*map(locate_record, records), *map(find_conflicting_location, records)]
+        ),
         is_outside_gyeonggi=not local_records,
     )
 
@@ -171,6 +170,19 @@ def parse_supply_unit(record: Record) -> SupplyUnit:
 
 def locate_record(record: Record) -> Location | None:
     return locate_complex(record["hsmpNm"], read_address(record))
+
+
+def find_conflicting_location(record: Record) -> Location | None:
+    """Return the city that the title and the complex both name, if the address is in another.
+
+    마이홈 has listed a sale in 의정부 under an address in 남양주.
+    """
+    address_location, name_location = locate_record(record), locate_name(record["hsmpNm"])
+    if address_location is None or name_location is None:
+        return None
+    title_codes = {location.region_code for location in find_locations(record["pblancNm"])}
+    is_conflict = name_location.region_code in title_codes - {address_location.region_code}
+    return name_location if is_conflict else None
 
 
 def read_address(record: Record) -> str:

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import date
+from typing import ClassVar
 
 from app.collector.http_client import UpstreamError
 from app.collector.posts import ListPage, ListRow, PostDetail
@@ -20,6 +21,8 @@ MAX_PAGE_COUNT = 20
 
 @dataclass(frozen=True)
 class MyhomeSource:
+    lists_closed_posts: ClassVar[bool] = False
+
     gateway: Gateway
     name: str
 

@@ -4,6 +4,7 @@ import pytest
 
 from app.announcements.content import SupplyUnit
 from app.collector.dates import Period
+from app.collector.http_client import ParseError
 from app.collector.sources.gh.detail_page import parse_detail_page
 from tests.collector.support.gh_pages import (
     HANAM_ADDRESS,
@@ -64,6 +65,21 @@ def test_lists_each_step_once_for_several_complexes():
     ]
 
 
+@pytest.mark.parametrize(
+    "item",
+    [
+        "온라인접수기간 : 2027-02-01T10:00 ~ 2027-02-03T17:00",
+        "온라인접수기간 : 2027.2.1.(월, 10:00) ~ 2.3.(수, 17:00)",
+        "온라인접수기간 : 2027.2.1.(월) → 2.3.(수)",
+        "<b>온라인접수기간</b> 2027.02.01 10:00 ~ 2027.02.03 17:00",
+    ],
+)
+def test_reads_both_dates_of_an_unusually_written_period(item):
+    window = parse_post(schedule=(item,)).window
+
+    assert (window.start_date, window.end_date) == (date(2027, 2, 1), date(2027, 2, 3))
+
+
 def test_prefers_online_period_to_body_text():
     assert parse_post(body="접수기간 : 2027.2.1. ~ 2027.2.3.").window.end_date == date(2027, 1, 27)
 
@@ -73,6 +89,7 @@ def test_prefers_online_period_to_body_text():
     [
         "■ 접수기간 : 2027.2.1.(월). 10:00 ~ 2027.2.03.(수). 17:00",
         "□ 접수기간<br>○ 1순위 : 27.02.01.(월) 10:00~17:00<br>○ 2순위 : 27.02.03.(수) 10:00~17:00",
+        "접수기간<br>1순위 : 2.1. 10:00~17:00<br>→ 미달 시 접수<br>2순위 : 2.3. 10:00~17:00",
         "<p>가. 신 청 기 간</p><p>2. 1.(월) 10:00 ~</p><p>2. 3.(수) 17:00</p>",
         "3. 청약접수 : 2월 1일 10시부터 2월 3일 17시까지<br>4. 서류 접수기간 : 2027.2.15.",
         "※ 2027.01.14. 접수기간 오타 정정<br>접수 일정 : 2027.2.1. 10:00 ~ 2.3. 17:00",
@@ -92,17 +109,40 @@ def test_reads_window_from_body_text_before_office_period(body):
     [
         ("2027.01.20~2027.01.29", Period(date(2027, 1, 20), None, date(2027, 1, 29))),
         ("2027.01.11~2027.01.11", Period()),
+        ("2027.01.13~2027.01.13", Period()),
         ("~", Period()),
     ],
 )
-def test_uses_office_period_unless_it_ends_before_the_posted_date(office_period, expected):
+def test_uses_office_period_only_if_it_ends_after_the_posted_date(office_period, expected):
     assert parse_post(addresses=(), office_period=office_period).window == expected
 
 
-def test_ignores_office_addresses():
-    detail = parse_post(addresses=(), body="접수 장소 : 경기도 수원시 권선구 권중로 46")
+@pytest.mark.parametrize(
+    "body",
+    [
+        "접수 장소 : 경기도 수원시 권선구 권중로 46",
+        "□ 접수처<br>경기도 수원시 권선구 권중로 46",
+        "문의 : GH 수원센터 031-000-0000",
+        "문의 : 수원시 주거복지센터",
+    ],
+)
+def test_ignores_the_city_of_an_office(body):
+    detail = parse_post(addresses=(), body=body)
 
     assert detail.complex_locations + detail.text_locations == []
+
+
+def test_reads_the_cities_that_an_office_serves():
+    detail = parse_post(addresses=(), body="수원센터 : 031-000-0000[하남, 김포]")
+
+    assert [location.region_code for location in detail.text_locations] == ["41450", "41570"]
+
+
+def test_rejects_several_complexes_that_are_not_in_tabs():
+    body = render_detail_page(GhPost(addresses=(SUWON_ADDRESS, HANAM_ADDRESS)))
+
+    with pytest.raises(ParseError, match="2 complexes"):
+        parse_detail_page(body.replace(b'id="tab', b'id="panel'))
 
 
 @pytest.mark.parametrize(

@@ -66,11 +66,15 @@ def test_reads_amounts_of_each_schema(supply, expected):
     assert parse_data_sets(supply=supply).content.supply_units == [expected]
 
 
-def test_omits_purchased_homes_in_other_provinces():
-    rows = [
-        {"SGG_NM": name, "LTR_SPL_RMNO": "3"}
-        for name in ("인천광역시 부평구", "경기도 부천시 소사구")
-    ]
+@pytest.mark.parametrize(
+    ("field_name", "values"),
+    [
+        ("SGG_NM", ["인천광역시 부평구", "경기도 부천시 소사구"]),
+        ("SBD_LGO_NM", ["매입주택(인천부평구)", "매입주택(경기부천시소사구)"]),
+    ],
+)
+def test_omits_purchased_homes_in_other_provinces(field_name, values):
+    rows = [{field_name: value, "LTR_SPL_RMNO": "3"} for value in values]
 
     detail = parse_data_sets(supply={"dsList01": rows})
 
@@ -87,6 +91,14 @@ def test_window_spans_all_applicant_categories():
     window = parse_data_sets({"dsSplScdl": SALE_SCHEDULE}).window
 
     assert window == Period(date(2027, 1, 25), time(10), date(2027, 1, 27), time(16))
+
+
+def test_reads_both_dates_of_an_unusually_written_period():
+    record = {"ACP_DTTM": "2027-01-25T10:00 ~ 2027-01-27T16:00"}
+
+    window = parse_data_sets({"dsSplScdl": [record]}).window
+
+    assert (window.start_date, window.end_date) == (date(2027, 1, 25), date(2027, 1, 27))
 
 
 def test_names_categories_only_in_steps_whose_dates_differ():

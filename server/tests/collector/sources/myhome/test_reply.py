@@ -48,6 +48,16 @@ def test_omits_complexes_in_other_provinces():
     assert [unit.region_code for unit in row.embedded_detail.content.supply_units] == ["41570"]
 
 
+@pytest.mark.parametrize(
+    ("title", "expected_codes"),
+    [("김포 까치 입주자 모집", ["41480", "41570"]), ("파주 입주자 모집", ["41480"])],
+)
+def test_adds_a_city_to_the_address_only_if_title_and_complex_both_name_it(title, expected_codes):
+    row = parse_post([build_myhome_row(pblancNm=title, signguNm="파주시", hsmpNm="김포 까치")])
+
+    assert [item.region_code for item in row.embedded_detail.complex_locations] == expected_codes
+
+
 def test_classifies_record_without_rental_fields_as_presale():
     record = build_myhome_row()
     del record["suplyTyNm"], record["rentGtn"], record["mtRntchrg"]
