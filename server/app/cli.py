@@ -16,7 +16,7 @@ from app.collector.identity import build_announcement_id
 from app.collector.models import SourcePost
 from app.collector.pdf.extraction import extract_pdf_content
 from app.collector.pdf.limits import MAX_PDF_BYTES, UnreadablePdfError
-from app.collector.posts import ListPage, ListRow, PostId
+from app.collector.posts import ListPage, ListRow
 from app.collector.sources.gh.detail_page import parse_saved_detail_page
 from app.collector.sources.gh.list_page import parse_list_page
 from app.collector.sources.lh.list_reply import parse_list_reply
@@ -78,7 +78,7 @@ def preview_announcement(row: ListRow, clock: Clock) -> AnnouncementDetail:
     post = SourcePost(
         source_name=row.site,
         source_id=row.source_id,
-        announcement_id=build_announcement_id(PostId(row.site, row.source_id)),
+        announcement_id=build_announcement_id(row.post_id),
         posted_date=row.posted_date,
         first_seen_at=now,
         list_row=row,

@@ -17,13 +17,12 @@ def build_announcement_id(post_id: PostId) -> str:
 
 async def assign_announcement_id(session: AsyncSession, row: ListRow) -> str:
     """Return the announcement id for an unseen post, and record the post's aliases."""
-    post_ids = [PostId(row.site, row.source_id), *row.linked_ids]
-    # The provider's own identifier makes the id independent of which site lists the post first.
-    own_id = min(post_ids, key=lambda post_id: post_id.site is Site.MYHOME)
+    post_ids = [row.post_id, *row.linked_ids]
     announcement_id = (
         await find_id_by_alias(session, post_ids)
         or await find_id_of_other_version(session, row)
-        or build_announcement_id(own_id)
+        # The provider's identifier makes the id independent of which site lists the post first.
+        or build_announcement_id(row.provider_post_id)
     )
     aliases = [
         {"provider": site.value, "source_id": source_id, "announcement_id": announcement_id}

@@ -47,12 +47,25 @@ async def refresh_post(context: ServerContext, source: Source, post: SourcePost)
     try:
         detail = await source.fetch_detail(post.list_row) if post.is_listed else None
         await store_refresh(context, post, detail, error=None)
-    except UpstreamError as error:
-        message = f"post {post.source_id}: {error}"
     except Exception as error:
-        logger.exception("Refresh failed: source=%s source_id=%s", source.name, post.source_id)
-        message = f"post {post.source_id}: {type(error).__name__}"
-    else:
-        return None
-    await store_refresh(context, post, detail=None, error=message)
+        return await store_failure(context, post, report_error(post, error))
+    return None
+
+
+async def store_failure(context: ServerContext, post: SourcePost, message: str) -> str:
+    """Publish the list row without a detail. Return `message`, or the error of this attempt."""
+    try:
+        await store_refresh(context, post, detail=None, error=message)
+    except Exception as error:
+        return report_error(post, error)
     return message
+
+
+def report_error(post: SourcePost, error: Exception) -> str:
+    """Return the message for the health record, and log the traceback of an unexpected error."""
+    if isinstance(error, UpstreamError):
+        return f"post {post.source_id}: {error}"
+    logger.error(
+        "Refresh failed: source=%s source_id=%s", post.source_name, post.source_id, exc_info=error
+    )
+    return f"post {post.source_id}: {type(error).__name__}"

@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.announcements.enums import RegionScope
 from app.announcements.models import Announcement
 from app.announcements.store import save_announcement
 from app.clock import to_korean_date
@@ -23,14 +24,18 @@ async def publish_announcement(
     session: AsyncSession, announcement_id: str, now: datetime
 ) -> Announcement | None:
     """Return None for a post in another province, which is not published."""
-    statement = select(SourcePost).where(SourcePost.announcement_id == announcement_id)
-    posts = (await session.exec(statement)).all()
+    posts = await load_posts(session, announcement_id)
     composed_announcement = compose_announcement(posts, now)
     if not composed_announcement.regions:
         return None
     announcement = await save_if_changed(session, composed_announcement, now)
     await push_if_due(session, announcement, posts, now)
     return announcement
+
+
+async def load_posts(session: AsyncSession, announcement_id: str) -> Sequence[SourcePost]:
+    statement = select(SourcePost).where(SourcePost.announcement_id == announcement_id)
+    return (await session.exec(statement)).all()
 
 
 async def save_if_changed(
@@ -55,14 +60,10 @@ async def save_if_changed(
 async def push_if_due(
     session: AsyncSession, announcement: Announcement, posts: Sequence[SourcePost], now: datetime
 ) -> None:
-    due_posts = [
-        post
-        for post in posts
-        if post.is_push_pending and (post.detail or now >= post.first_seen_at + DETAIL_TIMEOUT)
-    ]
+    due_posts = [post for post in posts if is_push_due(post, announcement, now)]
     if not due_posts or is_closed(announcement, now):
         return
-    is_shared = await has_pushed_duplicate(session, announcement)
+    is_shared = await has_pushed_duplicate(session, announcement, now)
     if not is_shared:
         await enqueue_pushes(session, announcement, now)
     for post in due_posts:
@@ -70,11 +71,21 @@ async def push_if_due(
         post.is_push_pending = post.detail is None
 
 
-async def has_pushed_duplicate(session: AsyncSession, announcement: Announcement) -> bool:
+def is_push_due(post: SourcePost, announcement: Announcement, now: datetime) -> bool:
+    # 마이홈 often omits the cities of a 매입임대 post, which the provider's own detail names.
+    is_copy = post.list_row.post_id != post.list_row.provider_post_id
+    is_unlocated_copy = is_copy and announcement.region_scope is RegionScope.UNKNOWN
+    has_regions = post.detail is not None and not is_unlocated_copy
+    return post.is_push_pending and (has_regions or now >= post.first_seen_at + DETAIL_TIMEOUT)
+
+
+async def has_pushed_duplicate(
+    session: AsyncSession, announcement: Announcement, now: datetime
+) -> bool:
     """GH lists one shop recruitment as several equal posts, which share one push."""
     pushed_ids = select(SourcePost.announcement_id).where(SourcePost.is_pushed)
-    posted_times = await session.exec(
-        select(Announcement.posted_at).where(
+    candidate_ids = await session.exec(
+        select(Announcement.id).where(
             Announcement.id != announcement.id,
             Announcement.provider == announcement.provider,
             Announcement.title == announcement.title,
@@ -83,4 +94,13 @@ async def has_pushed_duplicate(session: AsyncSession, announcement: Announcement
             col(Announcement.id).in_(pushed_ids),
         )
     )
-    return to_korean_date(announcement.posted_at) in map(to_korean_date, posted_times)
+    # A new post is published first, so a cancellation from the same scan is only in the posts.
+    candidates = [
+        compose_announcement(await load_posts(session, candidate_id), now)
+        for candidate_id in candidate_ids.all()
+    ]
+    posted_date = to_korean_date(announcement.posted_at)
+    return any(
+        to_korean_date(candidate.posted_at) == posted_date and not is_closed(candidate, now)
+        for candidate in candidates
+    )

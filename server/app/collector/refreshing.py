@@ -1,4 +1,4 @@
-"""Fetches the details of due posts, and schedules each post's next refresh."""
+"""Selects the posts whose detail is due, stores each result and schedules the next refresh."""
 
 from collections.abc import Sequence
 from datetime import datetime, time, timedelta
@@ -28,6 +28,7 @@ async def find_due_posts(context: ServerContext, source_name: str) -> Sequence[S
             col(SourcePost.is_push_pending).desc(),
             col(SourcePost.failure_count),
             col(SourcePost.refresh_at),
+            col(SourcePost.posted_date).desc(),
             col(SourcePost.source_id).desc(),
         )
     )

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 from datetime import date, datetime, timedelta
+from functools import cached_property
 
 from sqlalchemy import func
 from sqlmodel import col, select, update
@@ -31,6 +32,13 @@ class Scan:
     errors: list[str] = field(default_factory=list)
     is_complete: bool = False
 
+    @cached_property
+    def oldest_covered_date(self) -> date:
+        """A missing post that is older may be beyond the end of a temporarily short list."""
+        if self.errors or not self.rows_by_id:
+            return date.max
+        return max(self.since, min(row.posted_date for row in self.rows_by_id.values()))
+
 
 async def scan_source(context: ServerContext, source: Source) -> list[str]:
     """Record every row that can be read, and return the errors of the others."""
@@ -43,6 +51,8 @@ async def scan_source(context: ServerContext, source: Source) -> list[str]:
     scan = await read_pages(source, to_korean_date(now), depth)
     if scan.errors and not scan.rows_by_id:
         return scan.errors
+    if await is_unexpectedly_empty(context, source, scan):
+        return [f"the list is empty, but it had posts dated {scan.since} or later"]
 
     async with context.create_session() as session:
         await lock_announcements(session)
@@ -73,6 +83,18 @@ async def read_pages(source: Source, today: date, depth: timedelta) -> Scan:
     return scan
 
 
+async def is_unexpectedly_empty(context: ServerContext, source: Source, scan: Scan) -> bool:
+    if scan.rows_by_id or not source.lists_closed_posts:
+        return False
+    statement = select(func.count()).where(
+        SourcePost.source_name == source.name,
+        SourcePost.is_listed,
+        SourcePost.posted_date >= scan.since,
+    )
+    async with context.create_session() as session:
+        return (await session.exec(statement)).one() > 0
+
+
 async def record_scan(
     session: AsyncSession, source_name: str, scan: Scan, baseline_at: datetime | None, now: datetime
 ) -> None:
@@ -86,7 +108,7 @@ async def record_scan(
         row = unseen_rows.pop(known_row.source_id, None)
         if row and (row != known_row or not was_listed):
             await update_post(session, source_name, row, now, is_listed=True)
-        elif not row and was_listed and not scan.errors and known_row.posted_date >= scan.since:
+        elif not row and was_listed and known_row.posted_date >= scan.oldest_covered_date:
             await update_post(session, source_name, known_row, now, is_listed=False)
     # Originals come first, so that an announcement takes the identifier of its first version.
     for row in sorted(unseen_rows.values(), key=rank_version):

@@ -6,18 +6,13 @@ import pytest
 from app.announcements.enums import SourceStatus
 from tests.collector.support.api_replies import TITLE, build_lh_row, build_myhome_row
 from tests.collector.support.gh_pages import GhPost
+from tests.collector.support.harness import collect_lh_lists
 from tests.notifications.support import TOKEN
 
 ORIGINAL = build_lh_row("0100")
 SUPERSEDED_ORIGINAL = build_lh_row("0100", PAN_SS="정정공고중")
 CORRECTION = build_lh_row("0200", PAN_NM=f"[정정공고]{TITLE}", CLSG_DT="2027.01.26")
 SOURCE_ORDERS = [("lh", "myhome_rental"), ("myhome_rental", "lh")]
-
-
-async def collect_lh_lists(collector, sites, *lists):
-    for rows in lists:
-        sites.lh_rows = rows
-        await collector.run_jobs("lh")
 
 
 async def test_correction_replaces_original_under_the_original_id(collector, sites):
@@ -77,9 +72,13 @@ async def test_correction_joins_the_superseded_one_of_two_equal_posts(collector,
 
 @pytest.mark.parametrize(
     ("original", "expected_ids"),
-    [(SUPERSEDED_ORIGINAL, ["lh-0100"]), (ORIGINAL, ["lh-0100", "lh-0200"])],
+    [
+        (SUPERSEDED_ORIGINAL, ["lh-0100"]),
+        (ORIGINAL | {"PAN_SS": "접수마감"}, ["lh-0100"]),
+        (ORIGINAL, ["lh-0100", "lh-0200"]),
+    ],
 )
-async def test_correction_with_added_words_joins_only_a_superseded_post(
+async def test_correction_with_added_words_joins_only_a_superseded_or_closed_post(
     collector, sites, original, expected_ids
 ):
     correction = CORRECTION | {"PAN_NM": f"[정정공고]{TITLE} (당첨자발표일 수정)"}
@@ -87,6 +86,15 @@ async def test_correction_with_added_words_joins_only_a_superseded_post(
     await collect_lh_lists(collector, sites, [ORIGINAL], [correction, original])
 
     assert await collector.list_announcement_ids() == expected_ids
+
+
+async def test_joins_two_corrections_that_add_different_words(collector, sites):
+    first = build_lh_row("0200", PAN_NM=f"[정정공고]{TITLE} (일정 수정)", PAN_SS="정정공고중")
+    second = build_lh_row("0300", PAN_NM=f"[정정공고]{TITLE} (호수 수정)")
+
+    await collect_lh_lists(collector, sites, [second, first, SUPERSEDED_ORIGINAL])
+
+    assert await collector.list_announcement_ids() == ["lh-0100"]
 
 
 async def test_shop_correction_without_original_date_joins_the_earlier_post(collector, sites):

@@ -8,10 +8,7 @@ from app.collector.http_client import DEFAULT_MAX_BYTES
 from app.database import try_advisory_lock
 from app.health.schemas import ComponentState
 from tests.collector.support.api_replies import build_lh_row, build_myhome_row
-from tests.collector.support.gh_pages import (
-    GhPost,
-    render_document,
-)
+from tests.collector.support.gh_pages import GhPost, render_document
 from tests.collector.support.harness import SERVICE_KEY, open_collector
 from tests.collector.support.sites import (
     GH_DETAIL,
@@ -46,6 +43,18 @@ BODY_FAULTS = {
     "error page": lambda _: render_document("서비스 점검 중입니다"),
     "empty body": lambda _: b"",
 }
+
+
+@pytest.fixture
+def slow_details(sites, clock):
+    """Two posts whose details each take longer than a run. The newer has the lower number."""
+
+    def delay_body(body):
+        clock.advance_time(minutes=2)
+        return body
+
+    sites.gh_posts = [GhPost(1), GhPost(2, posted_date="2027-01-02")]
+    sites.body_faults[GH_DETAIL] = delay_body
 
 
 async def run_with_fault(context, sites, source_name, url_fragment, fault_name):
@@ -91,17 +100,16 @@ async def test_failed_detail_does_not_stop_the_others(collector, sites):
     assert await collector.list_pushed_ids(TOKEN) == ["gh-1"]
 
 
-async def test_slow_backlog_yields_to_the_new_post_and_the_next_scan(collector, sites, clock):
-    def delay_body(body):
-        clock.advance_time(minutes=2)
-        return body
-
-    sites.gh_posts = [GhPost(1), GhPost(2, posted_date="2027-01-02")]
-    sites.body_faults[GH_DETAIL] = delay_body
-
+async def test_slow_backlog_yields_to_the_new_post_and_the_next_scan(collector, slow_details):
     await collector.run_jobs("gh_rental")
 
     assert await collector.list_announcement_ids() == ["gh-1"]
+
+
+async def test_slow_first_import_starts_with_the_newest_post(new_collector, slow_details):
+    await new_collector.run_jobs("gh_rental")
+
+    assert await new_collector.list_announcement_ids() == ["gh-1"]
 
 
 async def test_stores_text_that_has_a_nul_character(collector, sites):

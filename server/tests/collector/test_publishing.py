@@ -3,7 +3,7 @@ from sqlalchemy import text
 
 from app.announcements.content import AnnouncementContent
 from app.announcements.store import save_announcement
-from tests.collector.support.api_replies import build_lh_detail, build_lh_row
+from tests.collector.support.api_replies import build_lh_detail, build_lh_row, build_myhome_row
 from tests.collector.support.gh_pages import HANAM_ADDRESS, SUWON_ADDRESS, GhPost, render_file_link
 from tests.collector.support.sites import GH_DETAIL
 from tests.notifications.support import HANAM, SUWON, TOKEN, register_device
@@ -19,6 +19,14 @@ async def failed_detail(collector, sites, context):
     sites.gh_posts = [GhPost(title="수원 등 입주자 모집", addresses=(SUWON_ADDRESS, HANAM_ADDRESS))]
     sites.fail_requests(GH_DETAIL)
     await collector.run_jobs("gh_rental")
+
+
+@pytest.fixture
+async def unlocated_copy(collector, sites, context):
+    """마이홈 has listed an LH post first, and neither its record nor its title names a city."""
+    await register_device(context, push_token=HANAM_TOKEN, regions=[HANAM])
+    sites.myhome_rows = [build_myhome_row(pblancNm="입주자 모집", signguNm="", hsmpNm="")]
+    await collector.run_jobs("myhome_rental")
 
 
 @pytest.fixture
@@ -131,6 +139,23 @@ async def test_holds_push_while_lh_detail_is_empty(collector, sites):
     assert await collector.list_pushed_ids(TOKEN) == []
 
 
+async def test_unlocated_copy_is_pushed_only_to_the_regions_of_lh(collector, sites, unlocated_copy):
+    sites.lh_rows = [build_lh_row()]
+
+    await collector.run_jobs("lh")
+
+    assert await collector.list_pushed_ids(TOKEN) == ["lh-0100"]
+    assert await collector.list_pushed_ids(HANAM_TOKEN) == []
+
+
+async def test_pushes_unlocated_copy_to_everyone_after_30_minutes(collector, clock, unlocated_copy):
+    clock.advance_time(minutes=30)
+
+    await collector.run_jobs("myhome_rental")
+
+    assert await collector.list_pushed_ids(HANAM_TOKEN) == ["lh-0100"]
+
+
 async def test_does_not_publish_post_in_another_province(collector, sites):
     sites.lh_rows = [build_lh_row()]
     sites.lh_detail = build_lh_detail(address="광주광역시 북구 용봉동")
@@ -187,3 +212,16 @@ async def test_failed_insert_does_not_stop_other_posts(collector, sites, rejecti
     await collector.run_jobs("gh_rental")
 
     assert (await collector.get_announcement("gh-1")).regions == [SUWON]
+
+
+async def test_post_that_also_fails_without_its_detail_does_not_stop_other_posts(
+    collector, sites, clock, rejecting_outbox
+):
+    sites.gh_posts = [GhPost(2)]
+    await collector.run_jobs("gh_rental")
+    sites.gh_posts.append(GhPost(1, posted_date="2027-01-12"))
+    clock.advance_time(minutes=30)
+
+    await collector.run_jobs("gh_rental")
+
+    assert await collector.list_announcement_ids() == ["gh-1", "gh-2"]

@@ -1,10 +1,13 @@
 import pytest
 
 from app.announcements.enums import SourceStatus
+from app.health.schemas import ComponentState
 from tests.collector.support.api_replies import build_lh_row, build_myhome_row
 from tests.collector.support.gh_pages import GhPost
 from tests.collector.support.sites import GH_DETAIL, GH_LIST
 from tests.notifications.support import TOKEN
+
+OLDER_POST = GhPost(99, posted_date="2027-01-05", deadline="-", schedule=())
 
 
 def build_posts(post_count, **overrides):
@@ -113,7 +116,7 @@ async def test_removal_from_list_closes_only_a_post_without_deadline(
 ):
     sites.gh_posts = [GhPost(deadline=deadline, schedule=())]
     await collector.run_jobs("gh_rental")
-    sites.gh_posts = []
+    sites.gh_posts = [OLDER_POST]
 
     await collector.run_jobs("gh_rental")
 
@@ -123,11 +126,44 @@ async def test_removal_from_list_closes_only_a_post_without_deadline(
 async def test_reopens_post_that_returns_to_the_list(collector, sites):
     post = GhPost(deadline="-", schedule=())
 
-    for listed_posts in ([post], [], [post]):
+    for listed_posts in ([post], [OLDER_POST], [post]):
         sites.gh_posts = listed_posts
         await collector.run_jobs("gh_rental")
 
     assert (await collector.get_announcement("gh-1")).source_status is SourceStatus.ANNOUNCED
+
+
+@pytest.mark.parametrize("listed_posts", [[], [GhPost()]], ids=["empty", "short"])
+async def test_does_not_close_post_beyond_the_end_of_the_list(collector, sites, listed_posts):
+    sites.gh_posts = [GhPost(), OLDER_POST]
+    await collector.run_jobs("gh_rental")
+    sites.gh_posts = listed_posts
+
+    await collector.run_jobs("gh_rental")
+
+    assert (await collector.get_announcement("gh-99")).source_status is SourceStatus.ANNOUNCED
+
+
+@pytest.mark.parametrize(
+    ("source_name", "expected_state"),
+    [
+        ("gh_rental", ComponentState.FAILING),
+        ("lh", ComponentState.FAILING),
+        ("myhome_rental", ComponentState.OK),
+    ],
+)
+async def test_emptied_list_is_a_failure_if_the_source_keeps_closed_posts(
+    collector, sites, source_name, expected_state
+):
+    sites.gh_posts = [GhPost()]
+    sites.lh_rows = [build_lh_row()]
+    sites.myhome_rows = [build_myhome_row()]
+    await collector.run_jobs(source_name)
+    sites.gh_posts, sites.lh_rows, sites.myhome_rows = [], [], []
+
+    await collector.run_jobs(source_name)
+
+    assert (await collector.get_health(source_name)).state is expected_state
 
 
 async def test_does_not_close_post_on_a_page_that_failed(collector, sites):

@@ -64,3 +64,9 @@ async def open_collector(context, sites, service_key=SERVICE_KEY, **client_optio
     transport = httpx.MockTransport(sites.handle_request)
     async with open_upstream_client(context.settings, transport, **client_options) as client:
         yield Collector(context, {job.name: job for job in create_collector_jobs(context, client)})
+
+
+async def collect_lh_lists(collector, sites, *lists):
+    for rows in lists:
+        sites.lh_rows = rows
+        await collector.run_jobs("lh")
