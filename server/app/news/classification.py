@@ -13,7 +13,7 @@ HOUSING_PATTERN = re.compile(
 )
 # Phrases about other subjects that contain one of the housing terms.
 UNRELATED_PATTERN = re.compile(
-    r"전세\s?버스|전세기|전세계|주거래|청약\s?철회|공모주\s?청약|혁신도시"
+    r"전세\s?버스|전세기(?![간금준])|전세계(?!약)|주거래|청약\s?철회|공모주\s?청약|혁신도시"
     r"|(?:농기계|장비|차량|자전거|농지|텃밭|농장|동물|[려기][견묘]|묘목|산업단지|산단|용지)"
     r"\s?(?:무상\s?|무료\s?)?(?:임대|분양)"
 )
