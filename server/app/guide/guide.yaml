@@ -73,8 +73,8 @@ limitRules:
       supplyTypes: [happy]
       name: { ko: 청년, en: Youth }
       note:
-        ko: 세대주가 아니라면 본인 소득만 봐요. 자녀가 없다면 1인 가구 기준을 확인하세요.
-        en: If you are not the household head, only your own income counts. Without children, use the 1-person limit.
+        ko: 세대주가 아니라면 본인 소득만 봐요. 이때 자녀가 없다면 1인 가구 기준을 확인하세요.
+        en: If you are not the household head, only your own income counts. In that case, use the 1-person limit unless you have a child.
       incomeTable: urban
       incomePercent: 100
       assetClass: youth
