@@ -66,10 +66,19 @@ def check_cipher_list(cipher_list: str) -> str:
     return cipher_list
 
 
+def check_single_host(database_url: PostgresDsn) -> PostgresDsn:
+    if len(database_url.hosts()) > 1:
+        raise ValueError("must name one host")
+    return database_url
+
+
+DatabaseUrl = Annotated[PostgresDsn, AfterValidator(check_single_host)]
+
+
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_file=".env", env_ignore_empty=True, allow_inf_nan=False)
 
-    database_url: PostgresDsn
+    database_url: DatabaseUrl
     log_level: Annotated[LogLevel, BeforeValidator(str.upper)] = "INFO"
 
     gh_base_url: HttpUrl = HttpUrl("https://apply.gh.or.kr")
@@ -129,18 +138,17 @@ class Settings(BaseSettings):
         return self
 
 
-def load_settings(overrides: dict[str, Any] | None = None) -> Settings:
-    """Read the settings, or exit with a message that names each invalid variable.
+def describe_invalid_settings(error: ValidationError) -> str:
+    """Name each invalid variable. The values are omitted, because they can be secrets."""
+    return "; ".join(
+        f"{str(problem['loc'][0]).upper()}: {problem['msg']}" if problem["loc"] else problem["msg"]
+        for problem in error.errors()
+    )
 
-    The message omits the values, because they can be secrets.
-    """
+
+def load_settings(overrides: dict[str, Any] | None = None) -> Settings:
+    """Read the settings, or exit with a message that names each invalid variable."""
     try:
         return Settings(**(overrides or {}))
     except ValidationError as error:
-        problems = [
-            f"{str(problem['loc'][0]).upper()}: {problem['msg']}"
-            if problem["loc"]
-            else problem["msg"]
-            for problem in error.errors()
-        ]
-        raise ConfigurationError("; ".join(problems)) from None
+        raise ConfigurationError(describe_invalid_settings(error)) from None

@@ -30,10 +30,19 @@ def to_driver_url(database_url: PostgresDsn | str) -> URL:
     return make_url(str(database_url)).set(drivername="postgresql+psycopg")
 
 
+def to_libpq_parameters(database_url: PostgresDsn | str) -> dict[str, Any]:
+    """Bypass libpq's URL parser, whose errors can quote the password."""
+    url = to_driver_url(database_url)
+    parameters = url.translate_connect_args(username="user", database="dbname")
+    return parameters | dict(url.query) | CONNECTION_PARAMETERS
+
+
 def create_database_engine(database_url: PostgresDsn) -> AsyncEngine:
     return create_async_engine(
         to_driver_url(database_url),
         connect_args=CONNECTION_PARAMETERS,
+        # Most worker jobs use two connections at once: an advisory lock's and a session's.
+        max_overflow=20,
         # Replaces pooled connections that a database restart has closed.
         pool_pre_ping=True,
         # Statement parameters include push tokens, which must not appear in logged exceptions.
@@ -43,10 +52,8 @@ def create_database_engine(database_url: PostgresDsn) -> AsyncEngine:
 
 async def open_direct_connection(database_url: PostgresDsn) -> psycopg.AsyncConnection:
     """Open an autocommit connection outside the pool, as LISTEN requires."""
-    libpq_url = make_url(str(database_url)).set(drivername="postgresql")
-    return await psycopg.AsyncConnection.connect(
-        libpq_url.render_as_string(hide_password=False), autocommit=True, **CONNECTION_PARAMETERS
-    )
+    parameters = to_libpq_parameters(database_url)
+    return await psycopg.AsyncConnection.connect(autocommit=True, **parameters)
 
 
 async def acquire_transaction_lock(session: AsyncSession, lock_name: str) -> None:

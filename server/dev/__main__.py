@@ -11,6 +11,7 @@ from dev.databases import (
     create_database_if_missing,
     create_temporary_database,
     get_development_database_url,
+    has_real_announcements,
     migrate_database,
     replace_database_name,
 )
@@ -47,6 +48,12 @@ def prepare_persistent_database(is_live: bool) -> str:
         database_name = f"{make_url(database_url).database}_live"
         database_url = replace_database_name(database_url, database_name)
     create_database_if_missing(database_url)
+    # A production worker on the same database would push the invented announcements to phones.
+    if not is_live and has_real_announcements(database_url):
+        raise SystemExit(
+            "The database at DATABASE_URL holds real announcements: name another one, such as "
+            "jipkkachi_dev, for the sample data"
+        )
     migrate_database(database_url)
     return database_url
 

@@ -2,13 +2,12 @@ import os
 import socket
 from pathlib import Path
 
-import psycopg
 import pytest
 from hypothesis import settings as hypothesis_settings
 from psycopg import sql
 
 from app.context import open_context
-from dev.databases import create_temporary_database
+from dev.databases import connect_to_database, create_temporary_database
 from dev.loopback import LOOPBACK_HOST, build_loopback_url
 from dev.settings import IsolatedSettings, get_upstream_urls
 from tests.support.api import open_api_client
@@ -28,7 +27,7 @@ def migrated_database_url():
 @pytest.fixture
 def database_url(migrated_database_url):
     """The URL of the session's database, with every table empty."""
-    with psycopg.connect(migrated_database_url) as connection:
+    with connect_to_database(migrated_database_url) as connection:
         table_names = connection.execute(
             "SELECT tablename FROM pg_tables"
             " WHERE schemaname = 'public' AND tablename <> 'alembic_version'"
@@ -50,7 +49,11 @@ def refusing_url():
 def settings(database_url, refusing_url):
     """Settings that ignore the developer's environment and `.env` file, and name no real site."""
     return IsolatedSettings(
-        database_url=database_url, crawl_delay_seconds=0, **get_upstream_urls(refusing_url)
+        **get_upstream_urls(refusing_url),
+        database_url=database_url,
+        fcm_base_url=refusing_url,
+        apns_base_url=refusing_url,
+        crawl_delay_seconds=0,
     )
 
 

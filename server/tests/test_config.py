@@ -35,6 +35,7 @@ def test_example_file_shows_the_defaults(tmp_path):
     [
         ("DATABASE_URL", ""),
         ("DATABASE_URL", "mysql://localhost/jipkkachi"),
+        ("DATABASE_URL", "postgresql://localhost:5432,localhost:5433/jipkkachi"),
         ("LOG_LEVEL", "verbose"),
         ("GH_POLL_SECONDS", "0"),
         ("GH_POLL_SECONDS", "inf"),

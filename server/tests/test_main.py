@@ -7,7 +7,7 @@ from tests.support.api import open_api_client
 @pytest.fixture
 async def proxied_client(proxied_settings, clock):
     async with open_api_client(proxied_settings, clock) as client:
-        await client.get("/announcements")
+        (await client.get("/announcements")).raise_for_status()
         yield client
 
 

@@ -11,23 +11,17 @@ import pytest
 from fastapi import FastAPI
 
 from app.config import Settings
-from app.health.models import HealthRecord
 from app.worker import open_worker
 from dev.loopback import serve_on_loopback
 from dev.push_gateway.app import create_gateway_app
 from dev.push_gateway.credentials import write_service_account_file
 from dev.settings import IsolatedSettings, get_upstream_urls
 from dev.upstream.app import create_upstream_app
-from tests.notifications.support import TOKEN, register_device
+from tests.notifications.support import TOKEN, get_health_record, register_device
 from tests.support.waiting import wait_until
 
 SERVICE_KEY = "test-service-key"
 TIMEOUT_SECONDS = 120
-
-
-async def find_health_record(context, name):
-    async with context.create_session() as session:
-        return await session.get(HealthRecord, name)
 
 
 @pytest.fixture
@@ -58,7 +52,7 @@ async def test_pushes_a_post_published_while_the_database_was_down(
         return (await client.get(f"/devices/{TOKEN}/pushes")).json()
 
     async with open_worker(settings, clock):
-        await wait_until(lambda: find_health_record(context, "gh_commercial"), TIMEOUT_SECONDS)
+        await wait_until(lambda: get_health_record(context, "gh_commercial"), TIMEOUT_SECONDS)
         await database_proxy.stop_database()
         response = await client.post(
             "/dev/announcements", json={"supplyType": "commercial", "regionCode": "41110"}
@@ -93,7 +87,7 @@ async def worker_process(database_url, context, tmp_path):
             stderr=asyncio.subprocess.PIPE,
         )
         try:
-            await wait_until(lambda: find_health_record(context, "lh"), TIMEOUT_SECONDS)
+            await wait_until(lambda: get_health_record(context, "lh"), TIMEOUT_SECONDS)
             yield process
         finally:
             if process.returncode is None:

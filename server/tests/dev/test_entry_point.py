@@ -8,9 +8,12 @@ from uuid import uuid4
 
 import httpx
 import pytest
+from sqlalchemy import make_url
 
+from dev.__main__ import prepare_persistent_database
 from dev.databases import connect_to_maintenance_database, get_development_database_url
-from dev.loopback import DevPorts, create_listener
+from dev.loopback import DevPorts, build_loopback_url, create_listener
+from tests.support.announcements import insert_announcement
 
 TIMEOUT_SECONDS = 120
 
@@ -83,3 +86,18 @@ def test_names_an_unreachable_database_in_one_line(refusing_url):
         [line] = process.communicate(timeout=TIMEOUT_SECONDS)[1].splitlines()
 
     assert "DATABASE_URL" in line
+
+
+async def test_refuses_a_database_with_real_announcements(context, database_url, monkeypatch):
+    await insert_announcement(context, source_url="https://gh.test/posts/1")
+    monkeypatch.setenv("DATABASE_URL", database_url)
+
+    with pytest.raises(SystemExit, match="real announcements"):
+        prepare_persistent_database(is_live=False)
+
+
+async def test_reuses_a_database_with_sample_announcements(context, database_url, monkeypatch):
+    await insert_announcement(context, source_url=f"{build_loopback_url(8001)}/posts/1")
+    monkeypatch.setenv("DATABASE_URL", database_url)
+
+    assert make_url(prepare_persistent_database(is_live=False)) == make_url(database_url)

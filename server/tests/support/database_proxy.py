@@ -3,10 +3,10 @@
 import asyncio
 from contextlib import asynccontextmanager, suppress
 
-import psycopg
 from pydantic import PostgresDsn
 from sqlalchemy import make_url
 
+from dev.databases import connect_to_database
 from dev.loopback import LOOPBACK_HOST
 
 CHUNK_BYTES = 65536
@@ -14,7 +14,7 @@ CHUNK_BYTES = 65536
 
 class DatabaseProxy:
     def __init__(self, database_url):
-        with psycopg.connect(database_url) as connection:
+        with connect_to_database(database_url) as connection:
             self._database_address = (connection.info.host, connection.info.port)
         self._is_accepting = True
         self._connection_tasks = set()
@@ -41,7 +41,7 @@ class DatabaseProxy:
             client_writer.transport.abort()
 
     async def _relay_connection(self, client_reader, client_writer):
-        database_reader, database_writer = await connect_to_database(*self._database_address)
+        database_reader, database_writer = await open_database_streams(*self._database_address)
         try:
             await asyncio.gather(
                 copy_stream(client_reader, database_writer),
@@ -51,7 +51,7 @@ class DatabaseProxy:
             database_writer.transport.abort()
 
 
-async def connect_to_database(host, port):
+async def open_database_streams(host, port):
     if host.startswith("/"):
         return await asyncio.open_unix_connection(f"{host}/.s.PGSQL.{port}")
     return await asyncio.open_connection(host, port)
@@ -69,9 +69,9 @@ async def copy_stream(reader, writer):
 async def open_database_proxy(database_url):
     proxy = DatabaseProxy(database_url)
     async with await asyncio.start_server(proxy.handle_connection, LOOPBACK_HOST) as server:
-        url = make_url(database_url).set(
-            host=LOOPBACK_HOST, port=server.sockets[0].getsockname()[1]
-        )
+        # An address in the query would override the proxy's.
+        url = make_url(database_url).difference_update_query(["host", "hostaddr", "port"])
+        url = url.set(host=LOOPBACK_HOST, port=server.sockets[0].getsockname()[1])
         proxy.url = PostgresDsn(url.render_as_string(hide_password=False))
         try:
             yield proxy
