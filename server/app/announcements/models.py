@@ -4,6 +4,7 @@ from datetime import date, datetime, time
 
 from sqlalchemy import Column, Text
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import class_mapper, defer
 from sqlmodel import Field, SQLModel
 
 from app.announcements.content import AnnouncementContent, UnitPriceList
@@ -56,3 +57,10 @@ class Announcement(SQLModel, table=True):
         default=UnitPriceList([]), sa_column=Column(PydanticJson(UnitPriceList), nullable=False)
     )
     updated_at: datetime = Field(index=True)
+
+
+# Query options that skip the two large JSON columns.
+WITHOUT_CONTENT = tuple(
+    defer(class_mapper(Announcement).attrs[name].class_attribute)
+    for name in ("source_content", "pdf_content")
+)

@@ -2,13 +2,11 @@
 
 from datetime import date, datetime
 
-from sqlalchemy import inspect
-from sqlalchemy.orm import defer
 from sqlmodel import col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.announcements.enums import AnnouncementStatus
-from app.announcements.models import Announcement
+from app.announcements.models import WITHOUT_CONTENT, Announcement
 from app.announcements.schemas import AnnouncementDetail, AnnouncementList
 from app.announcements.serialization import build_detail, build_summary
 from app.announcements.status import derive_status
@@ -17,12 +15,7 @@ from app.announcements.store import get_latest_update_time
 # The size of the app's offline cache.
 MAX_LIST_SIZE = 200
 NEWEST_FIRST = (col(Announcement.posted_at).desc(), col(Announcement.id).desc())
-SUMMARY_QUERY = (
-    select(Announcement)
-    .options(defer(inspect(Announcement).attrs.source_content.class_attribute))
-    .options(defer(inspect(Announcement).attrs.pdf_content.class_attribute))
-    .order_by(*NEWEST_FIRST)
-)
+SUMMARY_QUERY = select(Announcement).options(*WITHOUT_CONTENT).order_by(*NEWEST_FIRST)
 
 
 async def load_snapshot(session: AsyncSession, today: date) -> AnnouncementList:

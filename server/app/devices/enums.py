@@ -12,6 +12,10 @@ class Platform(StrEnum):
     IOS = "ios"
 
 
+# The name of each platform's push gateway in logs and health records.
+GATEWAY_NAMES = {Platform.ANDROID: "fcm", Platform.IOS: "apns"}
+
+
 class Language(StrEnum):
     KOREAN = "ko"
     ENGLISH = "en"

@@ -54,8 +54,10 @@ async def resolve_device(session: AsyncSession, registration: DeviceRegistration
 
 def unblocks_delivery(device: Device, registration: DeviceRegistration) -> bool:
     """True if `registration` can make a held, postponed or rejected push deliverable."""
-    return (
-        registration.push_token != device.push_token
+    # A release with alerts off would discard held pushes that are not due until 08:00.
+    return registration.enabled and (
+        not device.enabled
+        or registration.push_token != device.push_token
         or registration.platform != device.platform
         or (device.quiet_hours and not registration.quiet_hours)
     )

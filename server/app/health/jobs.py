@@ -8,6 +8,7 @@ from sqlmodel import col, select, update
 from app.clock import KST
 from app.context import ServerContext
 from app.database import try_advisory_lock
+from app.devices.enums import GATEWAY_NAMES
 from app.health.mail import send_operator_mail
 from app.health.models import HealthRecord
 from app.health.schemas import ComponentState
@@ -41,7 +42,10 @@ async def mail_health_changes(context: ServerContext) -> None:
 async def mail_continued_failure(context: ServerContext, record: HealthRecord) -> None:
     if record.failing_since is None or record.last_failure_at is None:
         return
-    if record.last_failure_at - record.failing_since < MIN_FAILURE_DURATION:
+    # Rejected pushes are not retried, so a platform can stay failing without a second failure.
+    is_push_platform = record.name in GATEWAY_NAMES.values()
+    failing_until = context.clock() if is_push_platform else record.last_failure_at
+    if failing_until - record.failing_since < MIN_FAILURE_DURATION:
         return
     start_time = f"{record.failing_since.astimezone(KST):%Y-%m-%d %H:%M %Z}"
     body = f"Every run has failed since {start_time}.\n\nLast error: {record.last_error}"

@@ -7,11 +7,11 @@ from sqlmodel import select
 from app.config import Settings
 from app.context import ServerContext
 from app.database import DATABASE_UNAVAILABLE_ERRORS
+from app.devices.enums import GATEWAY_NAMES
 from app.health.models import HealthRecord
 from app.health.schemas import ComponentHealth, ComponentState, HealthReport
 from app.news.feeds import list_feeds
 
-PUSH_PLATFORM_NAMES = ("fcm", "apns")
 # Allows for a long run, such as the first one after downtime.
 MAX_RUN_DURATION = timedelta(minutes=30)
 MAX_PRICE_AND_NEWS_AGE = timedelta(hours=2)
@@ -59,7 +59,7 @@ async def build_health_report(context: ServerContext) -> HealthReport:
     # Days can pass between pushes, so the age of a platform's last success means nothing.
     push_platforms = [
         ComponentHealth.model_validate(records[name], from_attributes=True)
-        for name in PUSH_PLATFORM_NAMES
+        for name in GATEWAY_NAMES.values()
         if name in records
     ]
     return HealthReport(database=ComponentState.OK, sources=sources, push_platforms=push_platforms)

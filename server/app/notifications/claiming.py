@@ -8,17 +8,13 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from sqlalchemy import text
-from sqlalchemy.orm import class_mapper, defer
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.announcements.models import Announcement
+from app.announcements.models import WITHOUT_CONTENT, Announcement
 from app.devices.enums import Platform
 from app.notifications.matching import Recipient, load_recipients
 from app.notifications.models import OutboxEntry, PushState
-
-# Large JSON columns that a push does not need.
-CONTENT_COLUMNS = ("source_content", "pdf_content", "lowest_prices")
 
 UPDATE_ENTRIES = text("""
     UPDATE push_outbox AS entry
@@ -84,19 +80,13 @@ async def attach_announcements_and_recipients(
         pushes_by_announcement_id[push.announcement_id].append(push)
 
     for announcement_id, announcement_pushes in pushes_by_announcement_id.items():
-        announcement = await load_without_content(session, announcement_id)
+        announcement = await session.get(Announcement, announcement_id, options=WITHOUT_CONTENT)
         if announcement is None:
             continue
         device_ids = [push.device_id for push in announcement_pushes]
         recipients = await load_recipients(session, announcement, device_ids)
         for push in announcement_pushes:
             push.announcement, push.recipient = announcement, recipients.get(push.device_id)
-
-
-async def load_without_content(session: AsyncSession, announcement_id: str) -> Announcement | None:
-    attributes = class_mapper(Announcement).attrs
-    options = [defer(attributes[name].class_attribute) for name in CONTENT_COLUMNS]
-    return await session.get(Announcement, announcement_id, options=options)
 
 
 async def save_claimed_pushes(session: AsyncSession, pushes: list[ClaimedPush]) -> None:

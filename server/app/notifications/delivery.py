@@ -10,7 +10,7 @@ from app.devices.service import delete_unregistered_devices
 from app.notifications.claiming import ClaimedPush, claim_due_pushes, save_claimed_pushes
 from app.notifications.message import compose_message
 from app.notifications.models import PushState
-from app.notifications.outbox import is_closed
+from app.notifications.outbox import is_push_expired
 from app.notifications.senders.interface import GatewayError, PushSender, SendOutcome, SendResult
 from app.notifications.timing import calculate_retry_delay, get_quiet_hours_end
 
@@ -37,7 +37,7 @@ class SendAttempt:
 class BatchReport:
     is_full: bool
     attempts: list[SendAttempt]
-    """Held and discarded pushes have no attempt."""
+    """Held, expired and discarded pushes have no attempt."""
 
 
 async def deliver_batch(
@@ -62,11 +62,14 @@ async def deliver_batch(
 async def deliver_push(
     context: ServerContext, sender: PushSender, push: ClaimedPush
 ) -> SendAttempt | None:
-    """Discard, hold or send `push`, and update its state."""
+    """Discard, expire, hold or send `push`, and update its state."""
     announcement, recipient = push.announcement, push.recipient
     now = context.clock()
-    if recipient is None or announcement is None or is_closed(announcement, now):
+    if recipient is None or announcement is None:
         push.state, push.due_at = PushState.DISCARDED, now
+        return None
+    if is_push_expired(announcement, now):
+        push.state, push.due_at = PushState.EXPIRED, now
         return None
     if recipient.quiet_hours and (quiet_hours_end := get_quiet_hours_end(now)):
         push.due_at = quiet_hours_end

@@ -42,10 +42,15 @@ class Dispatcher:
         if not self._is_initialized:
             await self._initialize_platform()
         summary = RunSummary()
-        # One batch goes first, so that an idle run costs one query and an outage one batch.
-        if await self._deliver_next_batch(summary):
-            await self._deliver_concurrently(summary)
-        await report_run(self._context, self._platform, summary)
+        try:
+            # One batch goes first, so that an idle run costs one query and an outage one batch.
+            if await self._deliver_next_batch(summary):
+                await self._deliver_concurrently(summary)
+        except Exception as error:
+            summary.add_error(error)
+            raise
+        finally:
+            await report_run(self._context, self._platform, summary)
 
     async def _initialize_platform(self) -> None:
         # A restart is how a corrected configuration arrives, so rejected pushes can succeed now.

@@ -1,4 +1,4 @@
-"""The worker's push jobs: one dispatcher for each platform, and outbox pruning."""
+"""The worker's push jobs: one dispatcher for each platform, and outbox maintenance."""
 
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
@@ -7,10 +7,10 @@ from functools import partial
 from pydantic import HttpUrl
 
 from app.context import ServerContext, open_context
-from app.devices.enums import Platform
+from app.devices.enums import GATEWAY_NAMES, Platform
 from app.notifications.dispatcher import Dispatcher
-from app.notifications.outbox import delete_finished_pushes, discard_closed_pushes
-from app.notifications.reporting import GATEWAY_NAMES, report_not_configured
+from app.notifications.maintenance import maintain_outbox
+from app.notifications.reporting import report_not_configured
 from app.notifications.senders.apns import ApnsSender
 from app.notifications.senders.credentials import load_apns_key, load_service_account
 from app.notifications.senders.fcm import FcmSender
@@ -32,8 +32,8 @@ async def open_push_jobs(context: ServerContext) -> AsyncIterator[list[Job]]:
             open_context(context.settings, context.clock)
         )
         jobs = [create_platform_job(push_context, platform, stack) for platform in Platform]
-        prune = partial(prune_outbox, push_context)
-        yield [*jobs, Job("prune_push_outbox", MAINTENANCE_INTERVAL_SECONDS, prune)]
+        maintain = partial(maintain_outbox, push_context)
+        yield [*jobs, Job("push_outbox_maintenance", MAINTENANCE_INTERVAL_SECONDS, maintain)]
 
 
 def create_platform_job(context: ServerContext, platform: Platform, stack: AsyncExitStack) -> Job:
@@ -67,10 +67,3 @@ def create_sender(
         client = create_client(settings.apns_base_url)
         return ApnsSender(key, settings.apns_topic, client, context.clock)
     return None
-
-
-async def prune_outbox(context: ServerContext) -> None:
-    async with context.create_session() as session:
-        await discard_closed_pushes(session, context.clock())
-        await delete_finished_pushes(session, context.clock())
-        await session.commit()

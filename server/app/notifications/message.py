@@ -1,12 +1,11 @@
 """The text of a push, in the device's language."""
 
 from dataclasses import dataclass
-from datetime import date, datetime, time
+from datetime import date, datetime
 
 from app.announcements.enums import RegionScope
 from app.announcements.models import Announcement
-from app.announcements.status import get_last_active_date
-from app.clock import KST
+from app.announcements.status import get_closing_time
 from app.devices.enums import ALL
 from app.notifications.matching import Recipient
 from app.notifications.translations import TRANSLATIONS, Translation
@@ -32,7 +31,7 @@ def compose_message(announcement: Announcement, recipient: Recipient) -> PushMes
         announcement_id=announcement.id,
         title=format_heading(announcement, recipient, translation),
         body=" · ".join(part for part in body_parts if part),
-        expires_at=datetime.combine(get_last_active_date(announcement), time.max, KST),
+        expires_at=get_closing_time(announcement),
     )
 
 

@@ -17,7 +17,9 @@ class PushState(StrEnum):
     SENT = "sent"
     # The platform refused the push, and would refuse the same request again.
     REJECTED = "rejected"
-    # The announcement closed, or the device was deleted or stopped following it.
+    # The announcement closed before the push was sent.
+    EXPIRED = "expired"
+    # The device was deleted or stopped following the announcement.
     DISCARDED = "discarded"
 
 

@@ -1,6 +1,6 @@
-"""The statements that fill and maintain the push outbox. The caller commits."""
+"""The statements that queue and requeue pushes. The caller commits."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 
 import sqlalchemy
 from sqlalchemy import literal
@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.announcements.enums import AnnouncementStatus
 from app.announcements.models import Announcement
-from app.announcements.status import derive_status
+from app.announcements.status import derive_status, get_closing_time
 from app.clock import to_korean_date
 from app.database import acquire_transaction_lock
 from app.devices.enums import Platform
@@ -18,11 +18,14 @@ from app.devices.models import Device
 from app.notifications.matching import build_match_condition, build_region_condition
 from app.notifications.models import EnqueuedAnnouncement, OutboxEntry, PushState
 
-FINISHED_ENTRY_RETENTION = timedelta(days=14)
-
 
 def is_closed(announcement: Announcement, now: datetime) -> bool:
     return derive_status(announcement, to_korean_date(now)) is AnnouncementStatus.CLOSED
+
+
+def is_push_expired(announcement: Announcement, now: datetime) -> bool:
+    """Unlike the status, which changes at midnight, this includes the time of the deadline."""
+    return is_closed(announcement, now) or now > get_closing_time(announcement)
 
 
 async def enqueue_pushes(session: AsyncSession, announcement: Announcement, now: datetime) -> int:
@@ -75,16 +78,15 @@ async def release_pushes(session: AsyncSession, device: Device, now: datetime) -
 
 
 async def transfer_pushes(session: AsyncSession, source: Device, target: Device) -> None:
-    """Move the entries of `source` to `target`, except for announcements that `target` has."""
-    target_announcement_ids = select(col(OutboxEntry.announcement_id)).where(
-        col(OutboxEntry.device_id) == target.id
-    )
+    """Move the entries of `source` to `target`. Where both have one, a sent entry is kept."""
+    announcement_id = col(OutboxEntry.announcement_id)
+    is_source = col(OutboxEntry.device_id) == source.id
+    is_target = col(OutboxEntry.device_id) == target.id
+    sent_ids = select(announcement_id).where(is_source, OutboxEntry.state == PushState.SENT)
+    await session.exec(delete(OutboxEntry).where(is_target, announcement_id.in_(sent_ids)))
     await session.exec(
         update(OutboxEntry)
-        .where(
-            col(OutboxEntry.device_id) == source.id,
-            col(OutboxEntry.announcement_id).not_in(target_announcement_ids),
-        )
+        .where(is_source, announcement_id.not_in(select(announcement_id).where(is_target)))
         .values(device_id=target.id)
     )
 
@@ -94,28 +96,4 @@ async def requeue_rejected_pushes(session: AsyncSession, platform: Platform) -> 
         update(OutboxEntry)
         .where(col(OutboxEntry.platform) == platform, col(OutboxEntry.state) == PushState.REJECTED)
         .values(state=PushState.PENDING)
-    )
-
-
-async def discard_closed_pushes(session: AsyncSession, now: datetime) -> None:
-    """Finish pending entries of closed announcements, also those that no dispatcher claims."""
-    is_pending = col(OutboxEntry.state) == PushState.PENDING
-    pending_ids = select(col(OutboxEntry.announcement_id)).where(is_pending)
-    announcements = await session.exec(
-        select(Announcement).where(col(Announcement.id).in_(pending_ids))
-    )
-    closed_ids = [announcement.id for announcement in announcements if is_closed(announcement, now)]
-    await session.exec(
-        update(OutboxEntry)
-        .where(is_pending, col(OutboxEntry.announcement_id).in_(closed_ids))
-        .values(state=PushState.DISCARDED, due_at=now)
-    )
-
-
-async def delete_finished_pushes(session: AsyncSession, now: datetime) -> None:
-    await session.exec(
-        delete(OutboxEntry).where(
-            col(OutboxEntry.state) != PushState.PENDING,
-            col(OutboxEntry.due_at) < now - FINISHED_ENTRY_RETENTION,
-        )
     )

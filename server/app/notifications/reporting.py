@@ -5,14 +5,14 @@ from collections import Counter
 from dataclasses import dataclass, field
 
 from app.context import ServerContext
-from app.devices.enums import Platform
+from app.database import DATABASE_UNAVAILABLE_ERRORS
+from app.devices.enums import GATEWAY_NAMES, Platform
 from app.health.models import HealthRecord
 from app.health.schemas import ComponentState
 from app.health.service import record_failure, record_not_configured, record_success
-from app.notifications.delivery import SendAttempt
+from app.notifications.delivery import SendAttempt, describe_error
 from app.notifications.senders.interface import SendOutcome
 
-GATEWAY_NAMES = {Platform.ANDROID: "fcm", Platform.IOS: "apns"}
 CREDENTIAL_VARIABLES = {Platform.ANDROID: "FCM_SERVICE_ACCOUNT_FILE", Platform.IOS: "APNS_KEY_FILE"}
 
 logger = logging.getLogger(__name__)
@@ -31,6 +31,11 @@ class RunSummary:
                 self.sent_count += 1
             elif is_reportable_failure(attempt):
                 self.failure_reasons[attempt.result.reason] += 1
+
+    def add_error(self, error: Exception) -> None:
+        # A database outage would mark an idle platform as failing until its next push.
+        if not isinstance(error, DATABASE_UNAVAILABLE_ERRORS):
+            self.failure_reasons[describe_error(error)] += 1
 
 
 def is_reportable_failure(attempt: SendAttempt) -> bool:

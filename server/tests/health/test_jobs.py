@@ -98,6 +98,21 @@ async def test_sends_no_mail_for_a_short_failure(context, mailbox):
     assert mailbox.subjects == []
 
 
+@pytest.mark.parametrize(
+    ("name", "elapsed_minutes", "expected_subjects"),
+    [("apns", 15, ["[Jipkkachi] apns is failing"]), ("apns", 14, []), ("lh", 15, [])],
+)
+async def test_mails_a_single_unresolved_failure_only_for_a_push_platform(
+    context, clock, mailbox, name, elapsed_minutes, expected_subjects
+):
+    await record_failure(context, name, "HTTP 400")
+    clock.advance_time(minutes=elapsed_minutes)
+
+    await mail_health_changes(context)
+
+    assert mailbox.subjects == expected_subjects
+
+
 async def test_retries_a_mail_that_the_server_refused(context, mailbox):
     await record_continued_failure(context)
     mailbox.is_accepting = False

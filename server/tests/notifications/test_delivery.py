@@ -92,7 +92,7 @@ async def test_retries_until_announcement_closes(context, clock, jobs, spy):
         await run_jobs(jobs)
 
     assert len(spy.send_requests) == 3
-    assert await list_push_states(context) == ["discarded"]
+    assert await list_push_states(context) == ["expired"]
 
 
 @pytest.mark.parametrize(
@@ -139,6 +139,19 @@ async def test_resends_to_token_that_rotated_during_send(context, jobs, spy):
         )
         await wait_until(lambda: count_blocked_queries(context))
         spy.is_responding.set()
+    await run_jobs(jobs)
+
+    assert spy.accepted_tokens == ["new"]
+
+
+async def test_merge_does_not_repeat_push_that_new_token_received(context, jobs, spy):
+    await register_device(context)
+    await register_device(context, push_token="new")
+    await publish_announcement(context)
+    spy.response_by_token[TOKEN] = create_fcm_error(400, "INVALID_ARGUMENT")
+    await run_jobs(jobs)
+
+    await register_device(context, push_token="new", previous_push_token=TOKEN)
     await run_jobs(jobs)
 
     assert spy.accepted_tokens == ["new"]

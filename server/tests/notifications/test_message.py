@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, time
 
 import pytest
 
@@ -87,7 +87,10 @@ def test_truncates_long_title_and_keeps_window():
     assert message.body == "가" * 119 + "… · 접수 1.25 ~ 1.27"
 
 
-def test_expires_at_end_of_last_application_date():
-    message = compose_message(build_announcement(), build_recipient())
+@pytest.mark.parametrize(
+    ("closing_time", "expected"), [(time(17), "17:00"), (None, "23:59:59.999999")]
+)
+def test_expires_when_application_window_closes(closing_time, expected):
+    message = compose_message(build_announcement(apply_end_time=closing_time), build_recipient())
 
-    assert message.expires_at == parse_korean_time("2027-01-27 23:59:59.999999")
+    assert message.expires_at == parse_korean_time(f"2027-01-27 {expected}")

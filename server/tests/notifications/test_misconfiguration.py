@@ -1,7 +1,7 @@
 import pytest
 from pydantic import HttpUrl
 
-from app.notifications.reporting import GATEWAY_NAMES
+from app.devices.enums import GATEWAY_NAMES
 from dev.push_gateway.credentials import write_apns_key_file, write_service_account_file
 from tests.notifications.support import (
     TOKEN,

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 from sqlalchemy.exc import IntegrityError
 
-from app.notifications.jobs import prune_outbox
+from app.notifications.maintenance import maintain_outbox
 from app.notifications.models import OutboxEntry
 from app.notifications.outbox import enqueue_pushes
 from tests.notifications.support import (
@@ -86,7 +86,7 @@ async def test_prunes_finished_entry_after_two_weeks(context, clock, jobs, age_d
     await run_jobs(jobs)
     clock.advance_time(days=age_days)
 
-    await prune_outbox(context)
+    await maintain_outbox(context)
 
     assert await list_push_states(context) == expected
 
@@ -95,24 +95,24 @@ async def test_pruning_keeps_old_pending_entry_of_open_announcement(context, clo
     await publish_announcement(context, apply_end=None)
     clock.advance_time(days=100)
 
-    await prune_outbox(context)
+    await maintain_outbox(context)
 
     assert await list_push_states(context) == ["pending"]
 
 
-async def test_pruning_discards_pending_entry_of_closed_announcement(context, clock):
+async def test_maintenance_expires_pending_entry_of_closed_announcement(context, clock):
     await publish_announcement(context)
     clock.set_korean_time("2027-01-28 00:00")
 
-    await prune_outbox(context)
+    await maintain_outbox(context)
 
-    assert await list_push_states(context) == ["discarded"]
+    assert await list_push_states(context) == ["expired"]
 
 
 async def test_pruned_announcement_is_not_queued_again(context, clock, jobs):
     announcement = await publish_announcement(context, apply_end=None)
     await run_jobs(jobs)
     clock.advance_time(days=15)
-    await prune_outbox(context)
+    await maintain_outbox(context)
 
     assert await enqueue_announcement(context, announcement) == 0

@@ -106,6 +106,21 @@ async def test_sends_held_push_to_rotated_token(context, clock, jobs, spy, held_
     assert spy.accepted_tokens == ["new"]
 
 
+@pytest.mark.parametrize("new_token", [TOKEN, "rotated"])
+async def test_sends_held_push_after_alerts_are_switched_off_and_on(
+    context, clock, jobs, spy, held_announcement, new_token
+):
+    prefs = {"push_token": new_token, "previous_push_token": TOKEN, "quiet_hours": True}
+    await register_device(context, enabled=False, **prefs)
+    await run_jobs(jobs)
+    await register_device(context, enabled=True, **prefs)
+    clock.set_korean_time(MORNING)
+
+    await run_jobs(jobs)
+
+    assert spy.accepted_tokens == [new_token]
+
+
 async def test_sends_held_push_in_current_language(context, clock, jobs, spy, held_announcement):
     await register_device(context, language="en", quiet_hours=True)
     clock.set_korean_time(MORNING)
@@ -138,7 +153,7 @@ async def test_discards_held_push_that_no_longer_matches(
         {"apply_start": date(2027, 1, 13), "apply_end": date(2027, 1, 13)},
     ],
 )
-async def test_discards_held_push_of_closed_announcement(
+async def test_expires_held_push_of_closed_announcement(
     context, clock, jobs, spy, held_announcement, changes
 ):
     await update_announcement(context, held_announcement, **changes)
@@ -147,4 +162,4 @@ async def test_discards_held_push_of_closed_announcement(
     await run_jobs(jobs)
 
     assert spy.send_requests == []
-    assert await list_push_states(context) == ["discarded"]
+    assert await list_push_states(context) == ["expired"]

@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import text
 
 from dev.push_gateway.fcm import create_fcm_error
 from tests.notifications.support import (
@@ -70,3 +71,15 @@ async def test_one_bad_token_does_not_fail_platform_after_restart(context, spy):
     await run_push_jobs_once(context)
 
     assert await get_health_state(context) == "ok"
+
+
+async def test_records_error_that_aborts_batch(context, jobs):
+    await register_device(context)
+    await publish_announcement(context)
+    async with context.engine.begin() as connection:
+        await connection.execute(text("UPDATE devices SET language = 'unknown'"))
+
+    with pytest.raises(LookupError):
+        await run_jobs(jobs)
+
+    assert await get_health_state(context) == "failing"

@@ -8,6 +8,8 @@ from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
 from cryptography.hazmat.primitives.asymmetric.rsa import RSAPrivateKey
 from pydantic import BaseModel, Field, HttpUrl
 
+from app.config import ConfigurationError
+
 CREDENTIAL_ERRORS = (OSError, ValueError, jwt.InvalidKeyError)
 
 
@@ -36,7 +38,7 @@ def load_service_account(key_file: Path) -> ServiceAccount:
         account.load_signing_key()
     except CREDENTIAL_ERRORS as error:
         expected = "a service account's JSON key"
-        raise create_exit_error("FCM_SERVICE_ACCOUNT_FILE", expected, error) from None
+        raise create_file_error("FCM_SERVICE_ACCOUNT_FILE", expected, error) from None
     return account
 
 
@@ -44,7 +46,7 @@ def load_apns_key(key_file: Path, key_id: str, team_id: str) -> ApnsKey:
     try:
         signing_key = load_private_key(key_file.read_bytes(), "ES256")
     except CREDENTIAL_ERRORS as error:
-        raise create_exit_error("APNS_KEY_FILE", "an APNs .p8 key", error) from None
+        raise create_file_error("APNS_KEY_FILE", "an APNs .p8 key", error) from None
     return ApnsKey(key_id, team_id, signing_key)
 
 
@@ -56,9 +58,8 @@ def load_private_key(pem: bytes, algorithm: str) -> jwt.Key:
     return key
 
 
-def create_exit_error(variable_name: str, expected: str, error: Exception) -> SystemExit:
+def create_file_error(variable_name: str, expected: str, error: Exception) -> ConfigurationError:
     # The error's own message can quote the file, which is a secret.
-    return SystemExit(
-        f"Invalid configuration: {variable_name}: the file cannot be read as {expected}"
-        f" ({type(error).__name__})"
+    return ConfigurationError(
+        f"{variable_name}: the file cannot be read as {expected} ({type(error).__name__})"
     )
