@@ -1,10 +1,12 @@
 """The fake announcement sites, read by the real collector."""
 
+import asyncio
 from collections import Counter
 
 import httpx
 import pytest
 from pydantic import SecretStr
+from sqlmodel import select
 
 from app.announcements.enums import AnnouncementStatus, RegionScope, SupplyType
 from app.announcements.service import load_snapshot
@@ -12,9 +14,10 @@ from app.clock import to_korean_date
 from app.collector.http_client import open_upstream_client
 from app.collector.jobs import create_collector_jobs
 from app.collector.pdf.extraction import extract_pdf_content
+from app.health.models import HealthRecord
 from app.regions.table import REGION_CODES
 from dev.upstream.app import create_upstream_app
-from tests.notifications.support import list_outbox_entries, register_device, run_jobs
+from tests.notifications.support import list_outbox_entries, register_device
 
 
 class UpstreamDriver:
@@ -25,6 +28,7 @@ class UpstreamDriver:
 
     def restart_server(self):
         app = create_upstream_app(self._posts_file, self._context.clock)
+        self.sites = app.state.sites
         self._transport = httpx.ASGITransport(app)
         self.client = httpx.AsyncClient(transport=self._transport, base_url="http://upstream.test")
 
@@ -35,8 +39,10 @@ class UpstreamDriver:
     async def collect_announcements(self):
         context = self._context
         async with open_upstream_client(context.settings, self._transport) as client:
-            await run_jobs(create_collector_jobs(context, client))
+            await asyncio.gather(*(job.run() for job in create_collector_jobs(context, client)))
         async with context.create_session() as session:
+            # A job records its error instead of raising it, which would only shorten the list.
+            assert not list(filter(None, await session.exec(select(HealthRecord.last_error))))
             snapshot = await load_snapshot(session, to_korean_date(context.clock()))
         return {item.id: item for item in snapshot.items}
 
@@ -55,6 +61,21 @@ async def test_samples_cover_every_type_region_and_status(upstream):
     assert {item.supply_type for item in items} == set(SupplyType)
     assert {item.status for item in items} == set(AnnouncementStatus)
     assert {code for item in local_items for code in item.regions} == set(REGION_CODES)
+
+
+@pytest.mark.parametrize(
+    "korean_time", ["2027-01-01 00:00:01", "2027-12-31 23:59:59", "2028-02-29 08:59:59"]
+)
+async def test_collects_the_window_of_each_sample_on_any_date(upstream, clock, korean_time):
+    clock.set_korean_time(korean_time)
+    upstream.restart_server()
+    posts = upstream.sites.gh_posts + upstream.sites.lh_posts + upstream.sites.municipal_posts
+
+    items = (await upstream.collect_announcements()).values()
+
+    assert {item.source_id: (item.apply_start, item.apply_end) for item in items} == {
+        str(post.id): (post.apply_start, post.apply_end) for post in posts
+    }
 
 
 async def test_each_source_url_opens_a_page_with_the_title(upstream):
