@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {AMOUNT_FIELDS} from '../../constants/amountFields';
 import type {UnitPrice} from '../../types/announcement.types';
 import {formatKrw} from '../../utils/formatNumber';
 import {AppText} from '../ui/AppText';
-
-const AMOUNT_FIELDS = ['salePriceKrw', 'depositKrw', 'monthlyRentKrw'] as const;
 
 function Amount({label, amountKrw}: {label: string; amountKrw: number}) {
   return (

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {DetailFailure} from '../../hooks/useAnnouncementDetail';
-import {useReturnToList} from '../../hooks/useReturnToList';
+import {returnToList} from '../../navigation/navigationRef';
 import {Card} from '../ui/Card';
 import {Skeleton, SkeletonBlock} from '../ui/Skeleton';
 import {StateMessage} from '../ui/StateMessage';
@@ -27,7 +27,6 @@ function SectionSkeleton() {
 /** The loading, not found or error state of a detail that is not cached. */
 export function DetailPlaceholder({failure, onRetry}: DetailPlaceholderProps) {
   const {t} = useTranslation();
-  const returnToList = useReturnToList();
 
   if (failure === 'notFound') {
     return (

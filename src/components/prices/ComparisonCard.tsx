@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {AMOUNT_FIELDS} from '../../constants/amountFields';
 import type {
   AnnouncementDetail,
   SupplyUnit,
@@ -7,8 +8,6 @@ import {formatArea, formatKrw} from '../../utils/formatNumber';
 import {findComparisonUnit} from '../../utils/prices/nearbyPrices';
 import {AppText} from '../ui/AppText';
 import {Card} from '../ui/Card';
-
-const AMOUNT_FIELDS = ['salePriceKrw', 'depositKrw', 'monthlyRentKrw'] as const;
 
 interface ComparisonCardProps {
   title: string;

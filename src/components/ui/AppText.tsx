@@ -27,7 +27,7 @@ const TONE_CLASSES = {
   'accent-on-featured': 'text-accent-on-featured',
 };
 
-export type TextTone = keyof typeof TONE_CLASSES;
+type TextTone = keyof typeof TONE_CLASSES;
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof VARIANT_CLASSES;

@@ -16,7 +16,6 @@ interface ButtonProps {
   variant?: keyof typeof VARIANTS;
   leadingIcon?: IconName;
   trailingIcon?: IconName;
-  isDisabled?: boolean;
   isBusy?: boolean;
   className?: string;
 }
@@ -27,20 +26,18 @@ export function Button({
   variant = 'primary',
   leadingIcon,
   trailingIcon,
-  isDisabled = false,
   isBusy = false,
   className = '',
 }: ButtonProps) {
   const colors = useColors();
   const {classes, tone} = VARIANTS[variant];
-  const opacityClass = isDisabled ? 'opacity-40' : '';
   return (
     <Pressable
       role="button"
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
+      disabled={isBusy}
       onPress={() => onPress()}
-      className={`min-h-[54px] max-w-full flex-row items-center justify-center gap-2 rounded-[27px] px-5 py-2 active:opacity-70 ${classes} ${opacityClass} ${className}`}>
+      className={`min-h-[54px] max-w-full flex-row items-center justify-center gap-2 rounded-[27px] px-5 py-2 active:opacity-70 ${classes} ${className}`}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[tone]} />}
       {leadingIcon && !isBusy && (
         <Icon name={leadingIcon} size={20} color={tone} />

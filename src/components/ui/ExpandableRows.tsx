@@ -41,7 +41,7 @@ export function ExpandableRows({
           onPress={() => setLimit(limit + PAGE_SIZE)}
           className="min-h-12 flex-row items-center justify-center gap-1 border-t border-border py-3 active:opacity-60">
           <AppText variant="label" tone="info" className="shrink text-center">
-            {formatButtonLabel?.(count) ?? t('detail.showMore', {count})}
+            {formatButtonLabel?.(count) ?? t('common.showMore', {count})}
           </AppText>
           <Icon name="chevron-down" size={18} color="info" />
         </Pressable>

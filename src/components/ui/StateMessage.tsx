@@ -7,7 +7,7 @@ interface StateMessageProps {
   icon: IconName;
   title: string;
   description?: string;
-  action?: {label: string; onPress: () => void; isBusy?: boolean};
+  action?: {label: string; onPress: () => void};
 }
 
 /** An empty, error or offline state, with the user's next step. */

@@ -2,12 +2,12 @@ import type {common as korean} from '../ko/common';
 import type {Translation} from '../translation.types';
 
 export const common: Translation<typeof korean> = {
-  appName: 'Jipkkachi',
   all: 'All',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
   retry: 'Retry',
+  showMore: 'Show {{count}} more',
   loading: 'Loading',
   clearSearch: 'Clear search',
   offline: 'Offline – last updated {{time}}',

@@ -14,7 +14,6 @@ export const detail: Translation<typeof korean> = {
   nearbyPrices: 'Nearby prices',
   apply: 'Apply on official site',
   pdfPageLink: 'See PDF page {{pageNumber}}',
-  showMore: 'Show {{count}} more',
   loadFailed: 'Could not load the details',
   disclaimer:
     'These details are compiled automatically and may be incomplete or differ from the official announcement. Read it before you apply.',

@@ -1,10 +1,10 @@
 export const common = {
-  appName: '집까치',
   all: '전체',
   back: '뒤로',
   cancel: '취소',
   close: '닫기',
   retry: '다시 시도',
+  showMore: '{{count}}개 더 보기',
   loading: '불러오는 중',
   clearSearch: '검색어 지우기',
   offline: '오프라인 – 마지막 업데이트 {{time}}',

@@ -8,7 +8,6 @@ export const detail = {
   nearbyPrices: '주변 시세',
   apply: '공식 사이트에서 신청',
   pdfPageLink: '공고문 {{pageNumber}}쪽에서 확인',
-  showMore: '{{count}}개 더 보기',
   loadFailed: '공고 내용을 불러오지 못했어요',
   disclaimer:
     '공식 공고를 자동으로 정리한 내용이라 빠지거나 다른 부분이 있을 수 있어요. 신청 전에 공고문을 꼭 확인해 주세요.',

@@ -8,7 +8,7 @@ import {ScreenScrollView} from '../../components/ui/ScreenScrollView';
 import {StackHeader} from '../../components/ui/StackHeader';
 import {StateMessage} from '../../components/ui/StateMessage';
 import {useToday} from '../../hooks/useClock';
-import {useReturnToList} from '../../hooks/useReturnToList';
+import {returnToList} from '../../navigation/navigationRef';
 import {useBookmarkStore} from '../../stores/bookmark.store';
 import type {Bookmark} from '../../types/bookmark.types';
 import {sortAnnouncements} from '../../utils/announcements/sortAnnouncements';
@@ -24,7 +24,6 @@ function sortBookmarks(bookmarks: Bookmark[], today: string): Bookmark[] {
 export function BookmarksScreen() {
   const {t} = useTranslation();
   const today = useToday();
-  const returnToList = useReturnToList();
   const bookmarks = useBookmarkStore(state => state.bookmarks);
   const rows = useMemo(
     () => sortBookmarks(bookmarks, today),

@@ -50,7 +50,13 @@ export function AnnouncementDetailScreen({
     useAnnouncementDetail(announcementId);
   const refreshControl = useRefreshControl(refresh);
 
-  useEffect(() => markAnnouncementsOpened([announcementId]), [announcementId]);
+  // An announcement that could not be shown stays unread.
+  const isVisible = announcement !== null;
+  useEffect(() => {
+    if (isVisible) {
+      markAnnouncementsOpened([announcementId]);
+    }
+  }, [announcementId, isVisible]);
 
   return (
     <Screen

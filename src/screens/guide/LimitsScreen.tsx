@@ -3,7 +3,7 @@ import {ChildCountCard} from '../../components/guide/ChildCountCard';
 import {HouseholdSizeCard} from '../../components/guide/HouseholdSizeCard';
 import {LimitSources} from '../../components/guide/LimitSources';
 import {ProgramCard} from '../../components/guide/ProgramCard';
-import {SupplyTypePicker} from '../../components/guide/SupplyTypePicker';
+import {SupplyTypeRadioGroup} from '../../components/guide/SupplyTypeRadioGroup';
 import {NoticeBar} from '../../components/ui/NoticeBar';
 import {Screen} from '../../components/ui/Screen';
 import {ScreenScrollView} from '../../components/ui/ScreenScrollView';
@@ -32,7 +32,7 @@ export function LimitsScreen({route}: RootScreenProps<'Limits'>) {
             onChange={childCount => changeHousehold({childCount})}
           />
         )}
-        <SupplyTypePicker
+        <SupplyTypeRadioGroup
           supplyTypes={lookup.supplyTypes}
           selectedType={supplyType}
           onChange={lookup.setSupplyType}

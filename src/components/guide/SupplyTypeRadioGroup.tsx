@@ -3,18 +3,18 @@ import {View} from 'react-native';
 import type {SupplyType} from '../../types/announcement.types';
 import {Chip} from '../ui/Chip';
 
-interface SupplyTypePickerProps {
+interface SupplyTypeRadioGroupProps {
   supplyTypes: SupplyType[];
   selectedType: SupplyType;
   onChange: (supplyType: SupplyType) => void;
 }
 
 /** Wraps instead of scrolling, so that a preselected type is always visible. */
-export function SupplyTypePicker({
+export function SupplyTypeRadioGroup({
   supplyTypes,
   selectedType,
   onChange,
-}: SupplyTypePickerProps) {
+}: SupplyTypeRadioGroupProps) {
   const {t} = useTranslation();
   return (
     <View role="radiogroup" className="flex-row flex-wrap gap-2">
