@@ -4,12 +4,13 @@ from importlib import import_module
 from pkgutil import walk_packages
 
 from alembic import context
-from sqlalchemy import NullPool, create_engine
+from sqlalchemy import Connection, NullPool, create_engine
+from sqlalchemy.exc import OperationalError
 from sqlmodel import SQLModel
 
 import app
 from app.config import load_settings
-from app.database import to_driver_url
+from app.database import CONNECTION_PARAMETERS, to_driver_url
 
 
 def import_table_models() -> None:
@@ -19,10 +20,19 @@ def import_table_models() -> None:
             import_module(module.name)
 
 
-def run_migrations() -> None:
+def open_connection() -> Connection:
     database_url = context.config.attributes.get("database_url") or load_settings().database_url
-    engine = create_engine(to_driver_url(database_url), poolclass=NullPool)
-    with engine.connect() as connection:
+    engine = create_engine(
+        to_driver_url(database_url), connect_args=CONNECTION_PARAMETERS, poolclass=NullPool
+    )
+    try:
+        return engine.connect()
+    except OperationalError as error:
+        raise SystemExit(f"Cannot connect to DATABASE_URL: {error.orig}") from None
+
+
+def run_migrations() -> None:
+    with open_connection() as connection:
         context.configure(connection=connection, target_metadata=SQLModel.metadata)
         with context.begin_transaction():
             context.run_migrations()
