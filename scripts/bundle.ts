@@ -24,6 +24,7 @@ function buildBundle(platform: string): string {
       '--dev=false',
       '--minify=false',
       `--platform=${platform}`,
+      `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
       `--bundle-output=${bundleFile}`,
       `--sourcemap-output=${bundleFile}.map`,
     ],

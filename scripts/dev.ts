@@ -1,6 +1,10 @@
 // Starts the server's dev entry point, Metro and the browser preview. Arguments go to the server.
 import concurrently from 'concurrently';
 import {findPythonExecutable, SERVER_DIRECTORY} from './paths';
+import {runPython} from './runPython';
+
+// Checked first, so that the message is not lost in the output of the other processes.
+runPython(['-m', 'dev.check_database']);
 
 const serverArguments = process.argv.slice(2).join(' ');
 

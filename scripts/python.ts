@@ -1,9 +1,3 @@
-// Runs the server's Python interpreter in server/ with this script's arguments.
-import {spawnSync} from 'node:child_process';
-import {findPythonExecutable, SERVER_DIRECTORY} from './paths';
+import {runPython} from './runPython';
 
-const {status} = spawnSync(findPythonExecutable(), process.argv.slice(2), {
-  cwd: SERVER_DIRECTORY,
-  stdio: 'inherit',
-});
-process.exit(status ?? 1);
+runPython(process.argv.slice(2));
