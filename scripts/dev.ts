@@ -16,9 +16,10 @@ const {result} = concurrently(
       cwd: SERVER_DIRECTORY,
     },
     {name: 'metro', command: 'react-native start --no-interactive'},
-    {name: 'preview', command: 'vite dev/preview'},
+    // Vite defers SIGTERM while it bundles dependencies. `exec` lets `killTimeout` reach it.
+    {name: 'preview', command: 'exec vite dev/preview'},
   ],
-  {killOthersOn: ['failure', 'success'], raw: true},
+  {killOthersOn: ['failure', 'success'], killTimeout: 10_000, raw: true},
 );
 
 // The process that failed has already printed the cause.
