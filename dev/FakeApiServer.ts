@@ -98,6 +98,11 @@ export class FakeApiServer {
     this.socketServer.clients.forEach(socket => socket.terminate());
   }
 
+  /** Refuses new WebSocket connections, as some proxies do. HTTP still works. */
+  refuseSockets(): void {
+    this.socketServer.close();
+  }
+
   private listAnnouncements(
     since: string | null,
   ): ApiSchemas['AnnouncementList'] {

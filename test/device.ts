@@ -62,3 +62,10 @@ export async function setAirplaneMode(isEnabled) {
     [...networkListeners].forEach(listener => listener({isConnected})),
   );
 }
+
+/** Fakes timeouts and intervals only, so that requests to the server still complete. */
+export function enableFakeTimers() {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+  });
+}

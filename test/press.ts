@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 export function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, {name}));
@@ -6,4 +6,13 @@ export function pressControl(role, name) {
 
 export function pressButton(name) {
   pressControl('button', name);
+}
+
+export function selectOption(name) {
+  pressControl('radio', name);
+}
+
+export async function pullToRefresh(listTestId) {
+  const {refreshControl} = screen.getByTestId(listTestId).props;
+  await act(refreshControl.props.onRefresh);
 }

@@ -1,7 +1,8 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import type {Transaction} from '../src/types/price.types';
 import {launchOnboardedApp} from './app';
 import {server} from './device';
+import {pressButton, pressControl, selectOption} from './press';
 import {buildTransaction} from './priceFactories';
 
 /** Serves one transaction for each of `overridesList`, which must be newest first. */
@@ -42,15 +43,11 @@ export function serveTransactions(
 
 export async function launchPrices(prefs = {}) {
   await launchOnboardedApp(prefs);
-  fireEvent.press(screen.getByRole('tab', {name: 'Prices'}));
-}
-
-export function selectOption(name) {
-  fireEvent.press(screen.getByRole('radio', {name}));
+  pressControl('tab', 'Prices');
 }
 
 export function selectMonth(name) {
-  fireEvent.press(screen.getByRole('button', {name: /^Month:/}));
+  pressButton(/^Month:/);
   selectOption(name);
 }
 

@@ -9,8 +9,6 @@ function Wrapper({children}) {
 }
 
 describe('useToday', () => {
-  afterEach(() => jest.useRealTimers());
-
   it('changes the date at midnight in Korea', () => {
     jest.useFakeTimers({now: Date.parse('2027-01-13T23:59:59+09:00')});
     const {result} = renderHook(useToday, {wrapper: Wrapper});

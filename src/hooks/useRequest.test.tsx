@@ -1,11 +1,6 @@
 import {act, renderHook, waitFor} from '@testing-library/react-native';
-import {adapters} from '../../test/device';
-import {AdaptersContext} from '../adapters/AdaptersContext';
+import {AdaptersWrapper} from '../../test/AdaptersWrapper';
 import {useRequest} from './useRequest';
-
-function AdaptersWrapper({children}) {
-  return <AdaptersContext value={adapters}>{children}</AdaptersContext>;
-}
 
 it('ignores a response that arrives after that of a newer query', async () => {
   let resolveOldQuery;

@@ -1,11 +1,7 @@
 import {renderHook} from '@testing-library/react-native';
+import {AdaptersWrapper} from '../../test/AdaptersWrapper';
 import {adapters} from '../../test/device';
-import {AdaptersContext} from '../adapters/AdaptersContext';
 import {useSupplyTypeGuidance} from './useSupplyTypeGuidance';
-
-function AdaptersWrapper({children}) {
-  return <AdaptersContext value={adapters}>{children}</AdaptersContext>;
-}
 
 function renderGuidance(supplyType) {
   return renderHook(() => useSupplyTypeGuidance(supplyType), {

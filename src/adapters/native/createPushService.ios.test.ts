@@ -24,7 +24,6 @@ function emitToken(deviceToken) {
 }
 
 afterEach(() => {
-  jest.useRealTimers();
   ['register', 'registrationError', 'notification'].forEach(eventName =>
     PushNotificationIOS.removeEventListener(eventName),
   );

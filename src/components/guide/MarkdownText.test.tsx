@@ -1,6 +1,7 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {render, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {BUNDLED_GUIDE} from '../../../test/guide';
+import {pressControl} from '../../../test/press';
 import {MarkdownText} from './MarkdownText';
 
 it.each(['ko', 'en'])(
@@ -26,7 +27,7 @@ it('opens a link in the browser', () => {
   Linking.openURL.mockResolvedValueOnce();
   render(<MarkdownText markdown="[Apply](https://apply.test/)" />);
 
-  fireEvent.press(screen.getByRole('link', {name: 'Apply'}));
+  pressControl('link', 'Apply');
 
   expect(Linking.openURL).toHaveBeenCalledWith('https://apply.test/');
 });

@@ -1,9 +1,10 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
 import {launchOnboardedApp, navigateTo} from '../../../test/app';
+import {pressButton} from '../../../test/press';
 
 function openFilterSheet() {
-  fireEvent.press(screen.getByRole('button', {name: 'Filters'}));
+  pressButton('Filters');
   return screen.getByRole('button', {name: 'Reset'});
 }
 

@@ -3,6 +3,7 @@ import {expectCardTitles, launchList} from '../../../test/announcementList';
 import {launchApp, quitApp} from '../../../test/app';
 import {returnToForeground, server, setKoreanTime} from '../../../test/device';
 import {buildAnnouncement, buildUnitPrice} from '../../../test/factories';
+import {pressControl} from '../../../test/press';
 
 const POSTED_THIS_MORNING = '2027-01-13T00:30:00Z';
 
@@ -95,8 +96,8 @@ describe('the new dot', () => {
   it('disappears after the user leaves the tab', async () => {
     await launchList([buildAnnouncement({postedAt: POSTED_THIS_MORNING})]);
 
-    fireEvent.press(screen.getByRole('tab', {name: 'Settings'}));
-    fireEvent.press(screen.getByRole('tab', {name: 'Announcements'}));
+    pressControl('tab', 'Settings');
+    pressControl('tab', 'Announcements');
 
     expect(screen.queryByLabelText('New')).toBeNull();
   });
@@ -126,7 +127,7 @@ it.each([
   await launchList(announcements);
   await screen.findByText('Ad');
 
-  fireEvent.press(screen.getByRole('checkbox', {name: 'Happy housing'}));
+  pressControl('checkbox', 'Happy housing');
 
   expect(screen.queryAllByText('Ad')).toHaveLength(expectedAdCount);
 });

@@ -2,6 +2,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {expectCardTitles, launchList} from '../../../test/announcementList';
 import {restartApp} from '../../../test/app';
 import {buildAnnouncement, HANAM, SUWON, YONGIN} from '../../../test/factories';
+import {pressButton, pressControl, selectOption} from '../../../test/press';
 
 const ANNOUNCEMENTS = [
   buildAnnouncement({id: 'gh-1', title: '광교 행복주택', regions: [SUWON]}),
@@ -20,12 +21,8 @@ const ANNOUNCEMENTS = [
   }),
 ];
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', {name}));
-}
-
 function toggleChip(name) {
-  fireEvent.press(screen.getByRole('checkbox', {name}));
+  pressControl('checkbox', name);
 }
 
 it('acceptance 2: every card lists Suwon when only Suwon is selected', async () => {
@@ -51,7 +48,7 @@ it('filters by supply type', async () => {
 it('filters by status', async () => {
   await launchList(ANNOUNCEMENTS);
 
-  fireEvent.press(screen.getByRole('radio', {name: 'Closed 1'}));
+  selectOption('Closed 1');
 
   expectCardTitles(['남부 매입임대']);
 });
@@ -62,7 +59,7 @@ it('counts each status within the other filters', async () => {
   toggleChip('National rental');
 
   expect(screen.getByLabelText('Status')).toHaveTextContent(
-    'All 1Open 1Upcoming 0Closed 0',
+    'All 1Open 1Soon 0Closed 0',
   );
 });
 

@@ -3,6 +3,7 @@ import {Linking} from 'react-native';
 import {launchOnboardedApp} from '../../../test/app';
 import {adapters, setAirplaneMode} from '../../../test/device';
 import {launchGuide} from '../../../test/guide';
+import {pressButton, pressControl, selectOption} from '../../../test/press';
 
 function enterSearchText(text) {
   fireEvent.changeText(screen.getByPlaceholderText('Search the guide'), text);
@@ -20,7 +21,7 @@ it('shows Korean content on a Korean device', async () => {
   adapters.deviceLocale = 'ko-KR';
   await launchOnboardedApp();
 
-  fireEvent.press(screen.getByRole('tab', {name: '가이드'}));
+  pressControl('tab', '가이드');
 
   expect(screen.getByText('소득은 세전 금액으로 보나요?')).toBeOnTheScreen();
 });
@@ -28,7 +29,7 @@ it('shows Korean content on a Korean device', async () => {
 it('lists only the questions of the selected topic', async () => {
   await launchGuide();
 
-  fireEvent.press(screen.getByRole('radio', {name: 'Assets'}));
+  selectOption('Assets');
 
   expect(screen.getByText('Can I apply if I own a car?')).toBeOnTheScreen();
   expect(screen.queryByText('Is income measured before tax?')).toBeNull();
@@ -42,7 +43,7 @@ it.each([
   await launchGuide();
 
   enterSearchText(text);
-  fireEvent.press(screen.getByRole('button', {name: question}));
+  pressButton(question);
 
   expect(screen.getByText(answer)).toBeOnTheScreen();
 });
@@ -60,7 +61,7 @@ it('returns to the questions from a search without results', async () => {
   await launchGuide();
   enterSearchText('spaceship');
 
-  fireEvent.press(screen.getByRole('button', {name: 'Show all questions'}));
+  pressButton('Show all questions');
 
   expect(screen.getByText('Is income measured before tax?')).toBeOnTheScreen();
 });
@@ -68,7 +69,7 @@ it('returns to the questions from a search without results', async () => {
 it('numbers the steps from the announcement to move-in', async () => {
   await launchGuide();
 
-  fireEvent.press(screen.getByRole('button', {name: 'See the steps'}));
+  pressButton('See the steps');
 
   const steps = screen.getAllByTestId('process-step');
   expect(steps[0]).toHaveTextContent(/^1Read the announcement/);
@@ -78,7 +79,7 @@ it('numbers the steps from the announcement to move-in', async () => {
 it('opens the glossary', async () => {
   await launchGuide();
 
-  fireEvent.press(screen.getByRole('button', {name: /Glossary/}));
+  pressButton(/Glossary/);
 
   expect(screen.getByText('Correction (정정공고)')).toBeOnTheScreen();
 });
@@ -87,7 +88,7 @@ it('opens the dialer with a help line number', async () => {
   Linking.openURL.mockResolvedValueOnce();
   await launchGuide();
 
-  fireEvent.press(screen.getByRole('button', {name: /GH help line/}));
+  pressButton(/GH help line/);
 
   expect(Linking.openURL).toHaveBeenCalledWith('tel:1588-0466');
 });
@@ -96,7 +97,7 @@ it('reports a device that has no dialer', async () => {
   Linking.openURL.mockRejectedValueOnce(new Error('No handler for tel:'));
   await launchGuide();
 
-  fireEvent.press(screen.getByRole('button', {name: /GH help line/}));
+  pressButton(/GH help line/);
 
   expect(
     await screen.findByText('This device cannot make calls'),

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {launchOnboardedApp, navigateTo, restartApp} from '../../../test/app';
 import {
@@ -6,6 +6,12 @@ import {
   server,
   setAirplaneMode,
 } from '../../../test/device';
+import {
+  pressButton,
+  pressControl,
+  pullToRefresh,
+  selectOption,
+} from '../../../test/press';
 
 function buildNewsItem(overrides = {}) {
   return {
@@ -35,7 +41,7 @@ function serveNews(items) {
 }
 
 function openNewsTab() {
-  fireEvent.press(screen.getByRole('tab', {name: 'News'}));
+  pressControl('tab', 'News');
 }
 
 async function launchNews(items) {
@@ -47,12 +53,6 @@ async function launchNews(items) {
 async function launchLoadedNews(items = [POLICY_ITEM, GYEONGGI_ITEM]) {
   await launchNews(items);
   await screen.findAllByTestId('news-item');
-}
-
-async function pullToRefresh() {
-  await act(
-    screen.getByTestId('news-list').props.refreshControl.props.onRefresh,
-  );
 }
 
 beforeEach(() => Linking.openURL.mockResolvedValue());
@@ -68,16 +68,16 @@ it('shows the tag, headline, source and date of an item', async () => {
 it('filters by tag', async () => {
   await launchLoadedNews();
 
-  fireEvent.press(screen.getByRole('radio', {name: 'Gyeonggi'}));
+  selectOption('Gyeonggi');
 
   expect(screen.getByTestId('news-item')).toHaveTextContent(/주거복지/);
 });
 
 it('returns to all news from a tag without items', async () => {
   await launchLoadedNews();
-  fireEvent.press(screen.getByRole('radio', {name: 'Subscription'}));
+  selectOption('Subscription');
 
-  fireEvent.press(screen.getByRole('button', {name: 'Show all news'}));
+  pressButton('Show all news');
 
   expect(screen.getAllByTestId('news-item')).toHaveLength(2);
 });
@@ -103,7 +103,7 @@ it('links from the article to the original', async () => {
   await launchLoadedNews();
   fireEvent.press(screen.getByText(GYEONGGI_ITEM.title));
 
-  fireEvent.press(screen.getByRole('button', {name: 'Read the original'}));
+  pressButton('Read the original');
 
   expect(Linking.openURL.mock.calls).toEqual([[GYEONGGI_ITEM.url]]);
 });
@@ -119,7 +119,7 @@ it('explains an article that has left the cache', async () => {
 });
 
 it.each([
-  ['pull to refresh', pullToRefresh],
+  ['pull to refresh', () => pullToRefresh('news-list')],
   ['a return to the foreground', returnToForeground],
 ])('loads new items on %s', async (_description, triggerSync) => {
   await launchLoadedNews([POLICY_ITEM]);
@@ -151,7 +151,7 @@ it.each([503, 'disconnect', 'captive-portal'])(
     await launchLoadedNews();
     server.failure = failure;
 
-    await pullToRefresh();
+    await pullToRefresh('news-list');
 
     expect(screen.getByText('Offline – last updated 12:00')).toBeOnTheScreen();
     expect(screen.getAllByTestId('news-item')).toHaveLength(2);
@@ -182,7 +182,7 @@ it('loads the news on retry after a failed first request', async () => {
   await screen.findByText('Could not load the news');
   server.failure = null;
 
-  fireEvent.press(screen.getByRole('button', {name: 'Retry'}));
+  pressButton('Retry');
 
   expect(await screen.findByText(POLICY_ITEM.title)).toBeOnTheScreen();
 });

@@ -3,11 +3,8 @@ import {launchList} from '../../../test/announcementList';
 import {navigateTo} from '../../../test/app';
 import {buildSupplyUnit} from '../../../test/detail';
 import {buildAnnouncement, HANAM, SUWON} from '../../../test/factories';
-import {
-  expectComplexRows,
-  selectOption,
-  serveTransactions,
-} from '../../../test/prices';
+import {selectOption} from '../../../test/press';
+import {expectComplexRows, serveTransactions} from '../../../test/prices';
 
 async function openNearbyPrices(overrides = {}, prefs = {}) {
   serveTransactions([
@@ -45,7 +42,10 @@ it.each([
   [{}, 'Deposit 2,500만원 · Rent 11.8만원'],
   [{isMinimumAmount: true}, 'Deposit 2,500만원~ · Rent 11.8만원~'],
   [{monthlyRentKrw: null}, 'Deposit 2,500만원'],
-  [{depositKrw: null, monthlyRentKrw: null}, 'See announcement'],
+  [
+    {depositKrw: null, monthlyRentKrw: null},
+    'See the announcement for the amounts',
+  ],
   [{exclusiveAreaM2: 44.7}, /44.7m² \(13.5 pyeong\)$/],
 ])('describes the supply row %j as %s', async (overrides, expected) => {
   await openNearbyPrices({supplyUnits: [buildSupplyUnit(overrides)]});

@@ -6,11 +6,11 @@ import {
   setKoreanTime,
 } from '../../../test/device';
 import {HANAM} from '../../../test/factories';
+import {pressButton, selectOption} from '../../../test/press';
 import {
   expectComplexRows,
   launchPrices,
   selectMonth,
-  selectOption,
   serveTransactions,
 } from '../../../test/prices';
 
@@ -18,7 +18,7 @@ const UNAVAILABLE_MESSAGE = 'Price data unavailable, try later.';
 const PROVISIONAL_MESSAGE = 'This month is still being reported.';
 
 function selectDistrict(...names) {
-  fireEvent.press(screen.getByRole('button', {name: /^District:/}));
+  pressButton(/^District:/);
   names.forEach(name => selectOption(name));
 }
 
@@ -178,7 +178,7 @@ it('loads the prices on retry', async () => {
   await screen.findByText(UNAVAILABLE_MESSAGE);
   serveTransactions([{}]);
 
-  fireEvent.press(screen.getByRole('button', {name: 'Retry'}));
+  pressButton('Retry');
 
   await expectComplexRows(['솔빛 아파트']);
 });
