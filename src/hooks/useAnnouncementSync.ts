@@ -8,6 +8,8 @@ import {
 import {useIsForeground} from './useIsForeground';
 import {useIsOffline} from './useIsOffline';
 
+export const POLL_INTERVAL_MS = 60_000;
+
 /** Keeps the announcement cache current while the app is in the foreground. */
 export function useAnnouncementSync(): void {
   const {getCurrentTime} = useAdapters();
@@ -26,4 +28,15 @@ export function useAnnouncementSync(): void {
       );
     }
   }, [getCurrentTime, isForeground, isOffline]);
+
+  // Repeats a failed sync, and replaces a socket that is blocked or has silently disconnected.
+  useEffect(() => {
+    if (isForeground) {
+      const timer = setInterval(
+        () => syncLiveUpdate(getCurrentTime),
+        POLL_INTERVAL_MS,
+      );
+      return () => clearInterval(timer);
+    }
+  }, [getCurrentTime, isForeground]);
 }

@@ -1,11 +1,15 @@
-import {useEffect, useState} from 'react';
+import {useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
 
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+/** Also true in iOS's `inactive` state, in which a system overlay covers the visible app. */
 export function useIsForeground(): boolean {
-  const [appState, setAppState] = useState(AppState.currentState);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', setAppState);
-    return () => subscription.remove();
-  }, []);
-  return appState !== 'background';
+  return useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== 'background',
+  );
 }

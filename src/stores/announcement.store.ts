@@ -35,13 +35,23 @@ export const useAnnouncementStore = createPersistedStore<AnnouncementState>({
     Array.isArray(announcements) && announcements.every(isAnnouncement),
 });
 
+function freezeListOrder(): void {
+  const {announcements, frozenAnnouncements} = useAnnouncementStore.getState();
+  if (frozenAnnouncements === null && announcements.length > 0) {
+    useAnnouncementStore.setState({frozenAnnouncements: announcements});
+  }
+}
+
 /** Fetches the changes since the last sync. A failure sets `hasSyncFailed` and does not reject. */
 const syncAnnouncements = createSerialTask(
-  async (getCurrentTime: () => number) => {
+  async (getCurrentTime: () => number, kind: 'liveUpdate' | 'refresh') => {
     const {announcements, nextSince} = useAnnouncementStore.getState();
     try {
       const response = await fetchAnnouncements(nextSince);
       const now = getCurrentTime();
+      if (kind === 'liveUpdate') {
+        freezeListOrder();
+      }
       useAnnouncementStore.setState({
         announcements: mergeAnnouncements(
           response.isSnapshot ? [] : announcements,
@@ -60,18 +70,14 @@ const syncAnnouncements = createSerialTask(
 
 /** Syncs without moving the rows that the user may be touching. */
 export function syncLiveUpdate(getCurrentTime: () => number): Promise<void> {
-  const {announcements, frozenAnnouncements} = useAnnouncementStore.getState();
-  if (frozenAnnouncements === null && announcements.length > 0) {
-    useAnnouncementStore.setState({frozenAnnouncements: announcements});
-  }
-  return syncAnnouncements(getCurrentTime);
+  return syncAnnouncements(getCurrentTime, 'liveUpdate');
 }
 
 /** Syncs and shows the result at once: for launch, foreground and pull to refresh. */
 export async function refreshAnnouncements(
   getCurrentTime: () => number,
 ): Promise<void> {
-  await syncAnnouncements(getCurrentTime);
+  await syncAnnouncements(getCurrentTime, 'refresh');
   releaseListOrder();
 }
 

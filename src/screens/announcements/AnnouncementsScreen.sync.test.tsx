@@ -7,9 +7,19 @@ import {
   quitApp,
   restartApp,
 } from '../../../test/app';
-import {server, setAirplaneMode, setKoreanTime} from '../../../test/device';
+import {
+  adapters,
+  enableFakeTimers,
+  server,
+  setAirplaneMode,
+  setAppState,
+  setKoreanTime,
+} from '../../../test/device';
 import {buildAnnouncement, HANAM} from '../../../test/factories';
+import {pressControl, pullToRefresh} from '../../../test/press';
 import {apiClient, REQUEST_TIMEOUT_MS} from '../../api/client';
+import {POLL_INTERVAL_MS} from '../../hooks/useAnnouncementSync';
+import {syncLiveUpdate} from '../../stores/announcement.store';
 import {usePrefsStore} from '../../stores/prefs.store';
 
 const CACHED = buildAnnouncement({id: 'gh-1', title: '기존 공고'});
@@ -18,11 +28,6 @@ const ADDED = buildAnnouncement({
   title: '추가 공고',
   applyEnd: '2027-01-14',
 });
-
-async function pullToRefresh() {
-  const {refreshControl} = screen.getByTestId('announcement-list').props;
-  await act(refreshControl.props.onRefresh);
-}
 
 function publishLive(announcement) {
   server.saveAnnouncements([announcement]);
@@ -37,7 +42,7 @@ it('adds the changes since the last sync on pull to refresh', async () => {
   await launchList([CACHED]);
   server.saveAnnouncements([ADDED]);
 
-  await pullToRefresh();
+  await pullToRefresh('announcement-list');
 
   expectCardTitles(['추가 공고', '기존 공고']);
 });
@@ -58,7 +63,7 @@ it.each([404, 500, 'disconnect', 'captive-portal', 'no-response'])(
     apiClient.defaults.timeout = 500;
     server.failure = failure;
 
-    await pullToRefresh();
+    await pullToRefresh('announcement-list');
 
     expect(screen.getByText('Offline – last updated 12:00')).toBeOnTheScreen();
     expectCardTitles(['기존 공고']);
@@ -111,7 +116,7 @@ describe.each([
 ])('a cache with %s', (_corruption, storedValue) => {
   beforeEach(async () => {
     await launchList([CACHED], {regions: [HANAM]});
-    await pullToRefresh();
+    await pullToRefresh('announcement-list');
     await quitApp();
     await AsyncStorage.setItem('jipkkachi.announcements', storedValue);
     await launchApp();
@@ -154,6 +159,32 @@ describe('a live update', () => {
 
     await screen.findByText('Cancelled');
     expectCardTitles(['추가 공고', '기존 공고']);
+  });
+
+  it('shows the pill although a filter changed during its request', async () => {
+    await launchList([CACHED]);
+    server.saveAnnouncements([ADDED]);
+    const liveUpdate = syncLiveUpdate(adapters.getCurrentTime);
+
+    pressControl('checkbox', 'Happy housing');
+    await act(() => liveUpdate);
+
+    expect(screen.getByText('1 new announcement')).toBeOnTheScreen();
+  });
+
+  it('arrives by polling while the socket is unavailable', async () => {
+    server.refuseSockets();
+    await launchList([CACHED]);
+    await setAppState('background');
+    enableFakeTimers();
+    await setAppState('active');
+    await pullToRefresh('announcement-list');
+    server.saveAnnouncements([ADDED]);
+
+    jest.advanceTimersByTime(POLL_INTERVAL_MS);
+    jest.useRealTimers();
+
+    expect(await screen.findByText('1 new announcement')).toBeOnTheScreen();
   });
 
   it('arrives after the socket reconnects', async () => {
