@@ -5,6 +5,7 @@ import type {
 
 /** Records the pending notifications and never displays them. */
 export class FakeReminderScheduler implements ReminderScheduler {
+  hasBlockedChannel = false;
   private readonly notificationsById = new Map<string, ReminderNotification>();
 
   /** Earliest first. */
@@ -12,6 +13,10 @@ export class FakeReminderScheduler implements ReminderScheduler {
     return [...this.notificationsById.values()].sort(
       (first, second) => first.triggerAt - second.triggerAt,
     );
+  }
+
+  async isChannelBlocked(): Promise<boolean> {
+    return this.hasBlockedChannel;
   }
 
   async getScheduledIds(): Promise<string[]> {

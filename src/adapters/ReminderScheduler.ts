@@ -9,6 +9,8 @@ export interface ReminderNotification {
 
 /** Local notifications. `PushService.onOpen` reports their taps. */
 export interface ReminderScheduler {
+  /** Android users can block the reminders channel while the permission stays granted. */
+  isChannelBlocked(): Promise<boolean>;
   getScheduledIds(): Promise<string[]>;
   /** Replaces a pending notification with the same id. */
   scheduleReminder(notification: ReminderNotification): Promise<void>;

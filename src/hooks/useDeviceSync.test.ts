@@ -14,6 +14,7 @@ import {
 } from '../../test/app';
 import {
   adapters,
+  enableFakeTimers,
   returnToForeground,
   server,
   setAirplaneMode,
@@ -46,7 +47,6 @@ async function launchWithoutToken() {
 }
 
 afterEach(() => {
-  jest.useRealTimers();
   apiClient.interceptors.request.clear();
 });
 
@@ -157,7 +157,7 @@ describe('token', () => {
     });
   });
 
-  it('replaces the last confirmed token after two rotations', async () => {
+  it('replaces both earlier tokens if the request of the second one failed', async () => {
     await launchAppWithAlerts();
     await openSettings();
     server.failure = 503;
@@ -167,10 +167,22 @@ describe('token', () => {
 
     adapters.pushService.emitTokenRefresh('third-token');
 
-    await expectRegistration({
-      pushToken: 'third-token',
-      previousPushToken: 'dev-token',
-    });
+    await waitFor(() =>
+      expect(server.deviceRegistrations.slice(1)).toMatchObject([
+        {pushToken: 'third-token', previousPushToken: 'dev-token'},
+        {pushToken: 'third-token', previousPushToken: 'second-token'},
+      ]),
+    );
+  });
+
+  it('is not named again once the server has confirmed its replacement', async () => {
+    await launchAppWithAlerts();
+    adapters.pushService.emitTokenRefresh('rotated-token');
+    await expectRegistration({pushToken: 'rotated-token'});
+
+    await returnToForeground();
+
+    await expectRegistration({previousPushToken: null});
   });
 });
 
@@ -229,9 +241,7 @@ describe('an edit', () => {
 
   it('is sent once more after an earlier one failed, which the server may apply late', async () => {
     await launchAppWithAlerts();
-    jest.useFakeTimers({
-      doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
-    });
+    enableFakeTimers();
     server.failure = 'disconnect';
     await act(() => syncDevice(adapters.pushService));
     server.failure = null;

@@ -10,10 +10,13 @@ export interface PrefsState extends NotificationPrefs {
   // The system's settings, as last read.
   permission: NotificationPermission;
   isChannelBlocked: boolean;
+  isReminderChannelBlocked: boolean;
 
   pushToken: string | null;
   /** True if the platform was asked for a token and has never issued one. */
   isTokenUnavailable: boolean;
+  /** The tokens by which the server may know this device. It can apply a request that timed out. */
+  sentTokens: string[];
   /** The last registration that the server confirmed. */
   syncedRegistration: DeviceRegistration | null;
   /** `sending` and `failed` mean that the server may hold different prefs. */
@@ -39,8 +42,10 @@ export const usePrefsStore = createPersistedStore<PrefsState>({
     baselineIds: null,
     permission: 'undetermined',
     isChannelBlocked: false,
+    isReminderChannelBlocked: false,
     pushToken: null,
     isTokenUnavailable: false,
+    sentTokens: [],
     syncedRegistration: null,
     syncStatus: 'synced',
     isResendDue: false,

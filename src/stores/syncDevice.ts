@@ -55,9 +55,22 @@ function isSynced(registration: DeviceRegistration | null): boolean {
   );
 }
 
-function getPreviousToken(pushToken: string): string | null {
-  const syncedToken = usePrefsStore.getState().syncedRegistration?.pushToken;
-  return syncedToken && syncedToken !== pushToken ? syncedToken : null;
+/** Names each earlier token in a request, so that the server transfers its held pushes. */
+async function replaceRegistration(
+  registration: DeviceRegistration,
+): Promise<void> {
+  const {pushToken} = registration;
+  const previousTokens = usePrefsStore
+    .getState()
+    .sentTokens.filter(token => token !== pushToken);
+  usePrefsStore.setState({sentTokens: [...previousTokens, pushToken]});
+
+  if (previousTokens.length === 0) {
+    await registerDevice({...registration, previousPushToken: null});
+  }
+  for (const previousPushToken of previousTokens) {
+    await registerDevice({...registration, previousPushToken});
+  }
 }
 
 /** Requests never overlap and each carries the latest state, so edits arrive in order. */
@@ -73,11 +86,9 @@ const sendRegistration = createSerialTask(async (pushService: PushService) => {
     isResendDue: false,
   });
   try {
-    await registerDevice({
-      ...registration,
-      previousPushToken: getPreviousToken(registration.pushToken),
-    });
+    await replaceRegistration(registration);
     usePrefsStore.setState({
+      sentTokens: [registration.pushToken],
       syncedRegistration: registration,
       syncStatus: 'synced',
     });

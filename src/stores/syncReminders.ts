@@ -13,6 +13,9 @@ export const syncReminders = createSerialTask(
     const {permission} = usePrefsStore.getState();
     const isActive = areRemindersEnabled && permission === 'granted';
     try {
+      // A blocked channel keeps its alarms, because it can be unblocked while the app is closed.
+      const isReminderChannelBlocked = await scheduler.isChannelBlocked();
+      usePrefsStore.setState({isReminderChannelBlocked});
       await scheduleReminders(
         scheduler,
         isActive ? bookmarks : [],

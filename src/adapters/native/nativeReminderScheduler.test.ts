@@ -67,3 +67,11 @@ it('cancels the trigger and leaves a displayed notification', async () => {
 
   expect(notifee.cancelTriggerNotification).toHaveBeenCalledWith(REMINDER.id);
 });
+
+it('reports a blocked reminders channel', async () => {
+  notifee.isChannelBlocked.mockImplementationOnce(
+    async channelId => channelId === 'reminders',
+  );
+
+  expect(await nativeReminderScheduler.isChannelBlocked()).toBe(true);
+});

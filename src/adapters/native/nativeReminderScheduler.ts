@@ -17,6 +17,8 @@ function escapeText(text: string): string {
 }
 
 export const nativeReminderScheduler: ReminderScheduler = {
+  isChannelBlocked: () => notifee.isChannelBlocked(CHANNEL_ID),
+
   getScheduledIds: () => notifee.getTriggerNotificationIds(),
 
   async scheduleReminder({id, announcementId, triggerAt, title, body}) {

@@ -195,3 +195,22 @@ describe('without permission', () => {
     await expectReminderDates([DEADLINE]);
   });
 });
+
+describe("after Android's reminders channel is blocked", () => {
+  beforeEach(async () => {
+    await launchWithReminder();
+    await openSettings();
+    adapters.reminderScheduler.hasBlockedChannel = true;
+    await returnToForeground();
+  });
+
+  it('shows the switch as off', () => {
+    expect(screen.getByRole('switch', {name: SWITCH_NAME})).not.toBeChecked();
+  });
+
+  it('opens the system settings from the switch', async () => {
+    await act(async () => pressControl('switch', SWITCH_NAME));
+
+    expect(adapters.pushService.systemSettingsOpenCount).toBe(1);
+  });
+});
