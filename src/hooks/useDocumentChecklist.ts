@@ -4,13 +4,13 @@ import type {
   RequiredDocument,
 } from '../types/announcement.types';
 import {groupByKey} from '../utils/groupByKey';
-import {useSupplyTypeGuidance} from './useSupplyTypeGuidance';
+import {
+  type LocalizedDocument,
+  useSupplyTypeGuidance,
+} from './useSupplyTypeGuidance';
 
-interface KeyedDocument extends RequiredDocument {
+export interface ChecklistItem extends RequiredDocument {
   key: string;
-}
-
-export interface ChecklistItem extends KeyedDocument {
   isChecked: boolean;
 }
 
@@ -22,16 +22,13 @@ interface DocumentChecklist {
   totalCount: number;
 }
 
-/** Keys by name, so that ticks survive a refresh that reorders the list. A name can repeat. */
-function keyExtractedDocuments({
-  id,
-  requiredDocuments,
-}: AnnouncementDetail): KeyedDocument[] {
-  return groupByKey(requiredDocuments, ({name}) => name).flatMap(
-    ([name, documents]) =>
-      documents.map((document, occurrenceIndex) => ({
+/** Keys by Korean name, so that ticks survive reordering and translation. A name can repeat. */
+function assignKeys(announcementId: string, documents: LocalizedDocument[]) {
+  return groupByKey(documents, ({koreanName}) => koreanName).flatMap(
+    ([koreanName, occurrences]) =>
+      occurrences.map((document, occurrenceIndex) => ({
         ...document,
-        key: `${id}/extracted/${name}/${occurrenceIndex}`,
+        key: `${announcementId}/${koreanName}/${occurrenceIndex}`,
       })),
   );
 }
@@ -43,14 +40,13 @@ export function useDocumentChecklist(
   const checkedKeys = useChecklistStore(state => state.checkedKeys);
   const isGeneralGuidance = detail.requiredDocuments.length === 0;
 
-  // The guide's names are translated, so its documents are keyed by index.
   const documents = isGeneralGuidance
-    ? guidance.requiredDocuments.map((document, index) => ({
+    ? guidance.requiredDocuments
+    : detail.requiredDocuments.map(document => ({
         ...document,
-        key: `${detail.id}/general/${index}`,
-      }))
-    : keyExtractedDocuments(detail);
-  const items = documents.map(document => ({
+        koreanName: document.name,
+      }));
+  const items = assignKeys(detail.id, documents).map(document => ({
     ...document,
     isChecked: checkedKeys.includes(document.key),
   }));

@@ -7,9 +7,13 @@ import type {
 import {useGuide} from './useGuide';
 import {useLanguage} from './useLanguage';
 
+export interface LocalizedDocument extends RequiredDocument {
+  koreanName: string;
+}
+
 interface LocalizedGuidance {
   eligibilityItems: EligibilityItem[];
-  requiredDocuments: RequiredDocument[];
+  requiredDocuments: LocalizedDocument[];
 }
 
 /** The usual requirements of `supplyType`. An array is empty where the guide has none. */
@@ -33,6 +37,7 @@ export function useSupplyTypeGuidance(
         .map((item, order) => ({...item, order, pdfPageNumber: null})),
       requiredDocuments: documents.map(({name, note, isConditional}) => ({
         name: name[language],
+        koreanName: name.ko,
         note: note[language],
         isConditional,
         pdfPageNumber: null,

@@ -11,7 +11,9 @@ import {
 } from '../../../test/detail';
 import {returnToForeground} from '../../../test/device';
 import {HANAM} from '../../../test/factories';
+import {BUNDLED_GUIDE} from '../../../test/guide';
 import {pressButton, pressControl} from '../../../test/press';
+import {useGuideStore} from '../../stores/guide.store';
 import {setLanguageSetting} from '../../stores/language.store';
 
 function buildEligibilityItem(category, text, order, pdfPageNumber = null) {
@@ -169,6 +171,25 @@ describe('document ticks', () => {
     pressControl('checkbox', /본인/);
 
     expect(getCheckedDocuments()).toHaveLength(1);
+  });
+
+  it('keeps a tick on general guidance after a guide update that reorders it', async () => {
+    await launchDetail({supplyType: 'national'});
+    pressControl('checkbox', /주민등록표 등본/);
+    const supplyTypeGuidance = BUNDLED_GUIDE.supplyTypeGuidance.map(entry => ({
+      ...entry,
+      documents: [...entry.documents].reverse(),
+    }));
+
+    await act(async () =>
+      useGuideStore.setState({
+        downloadedGuide: {...BUNDLED_GUIDE, supplyTypeGuidance},
+      }),
+    );
+
+    expect(
+      screen.getByRole('checkbox', {name: /주민등록표 등본/}),
+    ).toBeChecked();
   });
 
   it('keeps a tick on general guidance after a change of language', async () => {
