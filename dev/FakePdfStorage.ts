@@ -4,7 +4,7 @@ import {
   type PdfStorage,
 } from '../src/adapters/PdfStorage';
 
-export interface FakePdfResponse {
+interface FakePdfResponse {
   body: string;
   /** The size to report, so that a test needs no large body. The default is `body.length`. */
   sizeBytes?: number;

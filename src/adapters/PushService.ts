@@ -10,7 +10,7 @@ export interface PushMessage {
 }
 
 /** Registers a handler and returns the function that removes it. */
-export type Subscribe<Event> = (handler: (event: Event) => void) => () => void;
+type Subscribe<Event> = (handler: (event: Event) => void) => () => void;
 
 export interface PushService {
   platform: ApiSchemas['Platform'];

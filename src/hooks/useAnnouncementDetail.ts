@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useCallback, useMemo} from 'react';
 import {useAdapters} from '../adapters/AdaptersContext';
 import {isNotFoundError} from '../api/client';
 import {useAnnouncementStore} from '../stores/announcement.store';
@@ -18,7 +18,7 @@ import {
   selectNewest,
 } from '../utils/announcements/announcementVersions';
 import {readAnnouncementId} from '../utils/announcements/readAnnouncementId';
-import {useIsOffline} from './useIsOffline';
+import {useRequest} from './useRequest';
 
 export type DetailFailure = 'notFound' | 'unreachable';
 
@@ -28,15 +28,16 @@ interface AnnouncementDetailData {
   /** Its summary fields are those of `announcement`, also while its sections are outdated. */
   detail: AnnouncementDetail | null;
   fetchedAt: number | null;
-  /** The result of the latest request. Null while a request is pending. */
+  /** The result of the latest request. A retry clears `unreachable` while it is pending. */
   failure: DetailFailure | null;
   refresh: () => Promise<void>;
 }
 
+/** Rejects if the server is unreachable. */
 async function loadDetail(
   announcementId: string,
   getCurrentTime: () => number,
-): Promise<DetailFailure | null> {
+): Promise<'notFound' | null> {
   if (readAnnouncementId({announcementId}) === null) {
     return 'notFound';
   }
@@ -45,7 +46,10 @@ async function loadDetail(
     await refreshDetail(announcementId, getCurrentTime);
     return null;
   } catch (error) {
-    return isNotFoundError(error) ? 'notFound' : 'unreachable';
+    if (isNotFoundError(error)) {
+      return 'notFound';
+    }
+    throw error;
   }
 }
 
@@ -53,7 +57,6 @@ export function useAnnouncementDetail(
   announcementId: string,
 ): AnnouncementDetailData {
   const {getCurrentTime} = useAdapters();
-  const isOffline = useIsOffline();
   const listCopy = useAnnouncementStore(state =>
     state.announcements.find(({id}) => id === announcementId),
   );
@@ -63,22 +66,16 @@ export function useAnnouncementDetail(
   const cached = useDetailStore(state =>
     findLoadedDetail(state, announcementId),
   );
-  const [failure, setFailure] = useState<DetailFailure | null>(null);
-  const requestCountRef = useRef(0);
 
-  const refresh = useCallback(async () => {
-    const requestNumber = ++requestCountRef.current;
-    setFailure(null);
-    const result = await loadDetail(announcementId, getCurrentTime);
-    if (requestNumber === requestCountRef.current) {
-      setFailure(result);
-    }
-  }, [announcementId, getCurrentTime]);
-
-  // The list's copy changes seconds after a push, when the server has read the PDF's amounts.
-  useEffect(() => {
-    refresh();
-  }, [refresh, listCopy?.updatedAt, isOffline]);
+  const {response, hasFailed, refresh} = useRequest(
+    useCallback(
+      () => loadDetail(announcementId, getCurrentTime),
+      [announcementId, getCurrentTime],
+    ),
+    // It changes seconds after a push, when the server has read the PDF's amounts.
+    listCopy?.updatedAt,
+  );
+  const failure = hasFailed ? 'unreachable' : response?.data ?? null;
 
   const announcement = selectNewest([
     listCopy,

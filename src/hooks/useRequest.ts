@@ -16,11 +16,12 @@ export interface RequestResult<Data> extends RequestState<Data> {
 const PENDING_STATE = {response: null, hasFailed: false};
 
 /**
- * Loads data that is not cached on the device, and reloads it in the foreground when the app
- * returns or the network changes. `fetchData` must be memoized: its identity is the query's key.
+ * Loads data, and reloads it in the foreground when the app returns, the network changes or
+ * `dataVersion` changes. `fetchData` must be memoized: its identity is the query's key.
  */
 export function useRequest<Data>(
   fetchData: () => Promise<Data>,
+  dataVersion?: string,
 ): RequestResult<Data> {
   const {getCurrentTime} = useAdapters();
   const isForeground = useIsForeground();
@@ -56,7 +57,7 @@ export function useRequest<Data>(
     if (isForeground) {
       refresh();
     }
-  }, [refresh, isForeground, isOffline]);
+  }, [refresh, isForeground, isOffline, dataVersion]);
 
   const {response, hasFailed} = state.key === fetchData ? state : PENDING_STATE;
   return {response, hasFailed, refresh};

@@ -1,28 +1,21 @@
-import {useCallback, useState} from 'react';
 import {fetchSourceHealth, type SourceHealth} from '../services/health.service';
-import {useForegroundEffect} from './useForegroundEffect';
+import {useRequest} from './useRequest';
 
-interface SourceHealthState {
+interface SourceHealthData {
   status: 'loading' | 'loaded' | 'failed';
   sources: SourceHealth[];
+  loadHealth: () => Promise<void>;
 }
 
-export function useSourceHealth() {
-  const [state, setState] = useState<SourceHealthState>({
-    status: 'loading',
-    sources: [],
-  });
-
-  const loadHealth = useCallback(async () => {
-    setState(({sources}) => ({status: 'loading', sources}));
-    try {
-      setState({status: 'loaded', sources: await fetchSourceHealth()});
-    } catch {
-      // An earlier report is dropped, because its "up to date" may no longer be true.
-      setState({status: 'failed', sources: []});
-    }
-  }, []);
-  useForegroundEffect(loadHealth);
-
-  return {...state, loadHealth};
+export function useSourceHealth(): SourceHealthData {
+  const {response, hasFailed, refresh} = useRequest(fetchSourceHealth);
+  if (hasFailed) {
+    // An earlier report is omitted, because its "up to date" may no longer be true.
+    return {status: 'failed', sources: [], loadHealth: refresh};
+  }
+  return {
+    status: response ? 'loaded' : 'loading',
+    sources: response?.data ?? [],
+    loadHealth: refresh,
+  };
 }

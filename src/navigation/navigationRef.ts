@@ -6,10 +6,7 @@ import type {RootStackParamList} from './navigation.types';
 
 export const navigationRef = createNavigationContainerRef<RootStackParamList>();
 
-/** Opens Detail directly above the announcements list, so that Back leads to the list. */
-export function openAnnouncementFromNotification(announcementId: string): void {
+/** Closes the stacked screens and selects the announcements tab. */
+export function returnToList(): void {
   navigationRef.dispatch(StackActions.popTo('Tabs', {screen: 'Announcements'}));
-  navigationRef.dispatch(
-    StackActions.push('AnnouncementDetail', {announcementId}),
-  );
 }

@@ -1,10 +1,10 @@
-import {StackActions} from '@react-navigation/native';
+// Each screen opens directly above the announcements list, so that Back leads to the list.
 import {t} from 'i18next';
 import {showToast} from '../utils/showToast';
-import {navigationRef, openAnnouncementFromNotification} from './navigationRef';
+import {navigationRef, returnToList} from './navigationRef';
 
 export function openAlertsScreen(): void {
-  navigationRef.dispatch(StackActions.popTo('Tabs', {screen: 'Announcements'}));
+  returnToList();
   navigationRef.navigate('Alerts');
 }
 
@@ -14,6 +14,7 @@ export function openNotification(announcementId: string | null): void {
     openAlertsScreen();
     showToast({message: t('alerts.invalidNotification')});
   } else {
-    openAnnouncementFromNotification(announcementId);
+    returnToList();
+    navigationRef.navigate('AnnouncementDetail', {announcementId});
   }
 }

@@ -12,7 +12,7 @@ import {
 } from './detailStorage';
 import {findSavedPdf, usePdfStore} from './pdf.store';
 
-// 30 details of 60 kB take under a third of the 6 MB that Android allows.
+// 30 details of 60 kB take under 2 MB.
 const MAX_UNPINNED_DETAIL_COUNT = 30;
 
 interface DetailState {

@@ -1,7 +1,12 @@
 import {act, screen} from '@testing-library/react-native';
 import {launchAppWithAlerts, openSettings} from '../../../test/alerts';
 import {navigateTo} from '../../../test/app';
-import {adapters, server, setAppState} from '../../../test/device';
+import {
+  adapters,
+  server,
+  setAirplaneMode,
+  setAppState,
+} from '../../../test/device';
 import {buildAnnouncement} from '../../../test/factories';
 import {pressButton, pressControl} from '../../../test/press';
 
@@ -88,7 +93,7 @@ describe('a foreground push', () => {
   it('stays reachable after a second push replaces its banner', async () => {
     await publishAnnouncement(NATIONAL);
 
-    pressControl('link', 'See 1 more new announcement');
+    pressControl('link', 'See 1 more');
 
     await expectHeading('Unread 2');
   });
@@ -139,6 +144,21 @@ describe('a tap on an announcement that is not cached', () => {
     pressButton('Back');
 
     await expectHeading('Announcements');
+  });
+
+  it('leaves it unread if the phone is offline', async () => {
+    await launchAppWithAlerts();
+    await screen.findByText('No announcements yet');
+    await setAirplaneMode(true);
+    server.saveAnnouncements([HAPPY]);
+
+    await tapNotification(HAPPY.id);
+    pressButton('Back');
+    await setAirplaneMode(false);
+
+    expect(
+      await screen.findByRole('button', {name: 'Alerts, 1 unread'}),
+    ).toBeOnTheScreen();
   });
 
   it('says so if the server does not know the id', async () => {

@@ -8,7 +8,7 @@ import {getRegionName} from '../regions';
 
 const URGENT_DAY_COUNT = 3;
 
-export interface Countdown {
+interface Countdown {
   label: string;
   isUrgent: boolean;
 }

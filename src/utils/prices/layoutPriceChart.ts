@@ -6,7 +6,7 @@ const RANGE_MARGIN_RATIO = 0.01;
 const STEP_FACTORS = [2, 4, 6, 10, 20];
 
 /** `x` and `y` are percentages of the plot's size, from its top left corner. */
-export interface ChartPoint {
+interface ChartPoint {
   month: string;
   x: number;
   y: number;
