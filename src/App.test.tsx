@@ -1,5 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import {DeviceEventEmitter, Platform} from 'react-native';
 import {launchOnboardedApp, quitApp} from '../test/app';
 import {adapters} from '../test/device';
 import {App} from './App';
@@ -30,4 +36,29 @@ it('recovers from unreadable storage with the stored data intact', async () => {
   expect(
     await screen.findByRole('heading', {name: 'Announcements'}),
   ).toBeOnTheScreen();
+});
+
+describe('on Android', () => {
+  let platform;
+
+  beforeEach(() => {
+    platform = jest.replaceProperty(Platform, 'OS', 'android');
+  });
+
+  afterEach(() => platform.restore());
+
+  it('keeps the screens above the keyboard', async () => {
+    await launchOnboardedApp();
+    const appFrame = screen.getByTestId('app-frame');
+    fireEvent(appFrame, 'layout', {
+      nativeEvent: {layout: {y: 0, height: 800}},
+      persist: () => {},
+    });
+
+    DeviceEventEmitter.emit('keyboardDidShow', {
+      endCoordinates: {screenY: 500, height: 300},
+    });
+
+    await waitFor(() => expect(appFrame).toHaveStyle({paddingBottom: 300}));
+  });
 });

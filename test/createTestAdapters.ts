@@ -8,6 +8,7 @@ export function createTestAdapters(getCurrentTime) {
   return {
     getCurrentTime,
     deviceLocale: 'en-US',
+    useFontScale: () => 1,
     pushService: new FakePushService(),
     reminderScheduler: new FakeReminderScheduler(),
     pdfStorage,

@@ -4,11 +4,13 @@ import {createPreviewPushService} from './createPreviewPushService';
 import {PreviewPdfRenderer} from './PreviewPdfRenderer';
 import {previewPdfStorage} from './previewPdfStorage';
 import {previewShareService} from './previewShareService';
+import {useRootFontScale} from './useRootFontScale';
 
 export function createPreviewAdapters(): Adapters {
   return {
     getCurrentTime: () => Date.now(),
     deviceLocale: navigator.language,
+    useFontScale: useRootFontScale,
     pushService: createPreviewPushService(),
     reminderScheduler: new FakeReminderScheduler(),
     pdfStorage: previewPdfStorage,

@@ -10,6 +10,8 @@ export interface Adapters {
   getCurrentTime: () => number;
   /** A BCP 47 tag, such as `ko-KR`. */
   deviceLocale: string;
+  /** The system's text size as a multiple of the default. */
+  useFontScale: () => number;
   pushService: PushService;
   reminderScheduler: ReminderScheduler;
   pdfStorage: PdfStorage;

@@ -1,3 +1,4 @@
+import {useWindowDimensions} from 'react-native';
 import type {Adapters} from '../adapters.types';
 import type {PushService} from '../PushService';
 import {createPushService} from './createPushService';
@@ -12,6 +13,7 @@ export function createNativeAdapters(
   return {
     getCurrentTime: Date.now,
     deviceLocale: Intl.DateTimeFormat().resolvedOptions().locale,
+    useFontScale: () => useWindowDimensions().fontScale,
     pushService,
     reminderScheduler: nativeReminderScheduler,
     // Metro inlines a named import at its point of use, so these getters keep the PDF, file and
