@@ -3,13 +3,14 @@
 import re
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
-from datetime import date
+from dataclasses import dataclass, replace
+from datetime import date, timedelta
+from itertools import takewhile
 
 from app.announcements.content import ScheduleStep
 from app.announcements.enums import ScheduleStepKind
-from app.collector.dates import parse_date, parse_period
-from app.collector.pdf.layout.blocks import Block
+from app.collector.dates import Period, find_periods, merge_periods, parse_date, parse_period
+from app.collector.pdf.layout.blocks import Block, join_continued_tables
 from app.collector.pdf.layout.paragraphs import Paragraph
 from app.collector.pdf.layout.tables import Cell, Table, list_distinct_cells
 from app.collector.schedule import APPLICATION_LABEL, ScheduleEntry, build_schedule_steps
@@ -32,13 +33,25 @@ STEP_PATTERNS = (
     (r"^입주(?:안내|예정|지정|$)", ScheduleStepKind.MOVE_IN, "입주"),
 )
 EXCLUDED_LABEL_PATTERN = re.compile(r"포기|배정결과|장소|재입찰|예약|정정전|변경전|당초")
-TARGET_PATTERN = re.compile(r"(?:\d[,·~])*\d순위|(?:우선|일반|특별)공급|사전청약|본청약|현장|전자")
+RANKS = r"(?:\d[,·~] ?)*\d순위"
+TARGET_PATTERN = re.compile(
+    rf"{RANKS}|(?:우선|일반|특별)공급|사전청약|본청약|현장|전자|(?<= )예비자(?= )"
+)
+NON_TARGET_REMARK_PATTERN = re.compile(r"\([^()]*불가\)|(?<=일반공급)\S*추첨공급")
 INCOME_BAND_PATTERN = re.compile(r"\d+%(?:초과|이하)")
-SEGMENT_START_PATTERN = re.compile(r"(?=\[[^\]]{2,}\])")
+ON_SITE_DATE_PATTERN = re.compile(r"현장 ?(?:접수|신청|계약)?[ :>)]*['‘’`]?\d+\. ?\d")
+# One cell can hold the dates of several ranks, channels or steps, each after a label of its own.
+SEGMENT_START_PATTERN = re.compile(
+    rf"(?=\[[^\]]{{2,}}\]|{ON_SITE_DATE_PATTERN.pattern}|\*서류(?:접수|제출)\W*\d)"
+    rf"|(?<=[^,] )(?=\(?{RANKS}[ :)]*['‘’`]?\d+\.)"
+)
+DOCUMENT_PREFIX_PATTERN = re.compile(r"[\[*]서류")
+INSTRUCTION_PREFIX_PATTERN = re.compile(r"\[.*(?:방법\]|장소|주소)")
 UNDATED_PATTERN = re.compile(r".{0,20}?(?:개별|별도) ?(?:안내|통보)")
 POSTED_DATE_PATTERN = re.compile(r"공고일[은는]?[(\[:]?\W?(\d{2,4}[.년]\d\d?[.월]\d\d?)")
 APPLICATION_PARAGRAPH_PATTERN = re.compile(r"(?:신청|접수|신청접수)기간:")
 DATE_START_PATTERN = re.compile(r"\d+ ?[.월년]")
+FOOTNOTE_MARK_PATTERN = re.compile(r"\*\d* ?")
 MAX_DATE_OFFSET = 30
 MAX_LABEL_LENGTH = 40
 STEP_BOX_CELL_COUNT = 2
@@ -84,7 +97,7 @@ def find_posted_date(blocks: Sequence[Block]) -> date | None:
 
 def group_tables(blocks: Sequence[Block]) -> list[list[Table]]:
     """Return each table alone, except the one-step boxes of a page, which form one schedule."""
-    tables = [block for block in blocks if isinstance(block, Table)]
+    tables = join_continued_tables(blocks)
     boxes_by_page = defaultdict(list)
     for table in tables:
         if len(table.cells) == STEP_BOX_CELL_COUNT:
@@ -98,18 +111,35 @@ def read_steps(tables: list[Table], posted_date: date | None) -> list[ScheduleSt
         for segment in SEGMENT_START_PATTERN.split(cell.text):
             # The words before the first date can name a rank, a channel or another step.
             prefix = remove_whitespace(DATE_START_PATTERN.split(segment)[0])
-            own_label = prefix if prefix.startswith("[서류") else ""
-            if not (step_type := classify_step([*cell.step_labels, own_label])):
+            own_label = prefix if DOCUMENT_PREFIX_PATTERN.match(prefix) else ""
+            step_type = classify_step([*cell.step_labels, own_label])
+            if not step_type or INSTRUCTION_PREFIX_PATTERN.match(prefix):
                 continue
             kind, label = step_type
-            if period := parse_period(segment, posted_date):
+            if period := read_period(segment, kind, posted_date):
                 entries.append(
                     ScheduleEntry(kind, label, period, describe_target(cell, kind, prefix))
                 )
             elif match := UNDATED_PATTERN.match(segment):
                 undated_steps[label] = ScheduleStep(kind=kind, label=label, note=match[0])
-    steps = [*build_schedule_steps(entries), *undated_steps.values()]
+    steps = [*build_schedule_steps(remove_repeated_channels(entries)), *undated_steps.values()]
     return assign_page_number(steps, tables[0])
+
+
+def remove_repeated_channels(entries: list[ScheduleEntry]) -> list[ScheduleEntry]:
+    """The office needs no mention if its period is the general one."""
+    repeats = {replace(entry, target=f"{entry.target} 현장".strip()) for entry in entries}
+    return [entry for entry in entries if entry not in repeats]
+
+
+def read_period(text: str, kind: ScheduleStepKind, posted_date: date | None) -> Period | None:
+    """Return the first period. Consecutive application days can be listed one by one."""
+    periods = find_periods(text, posted_date)
+    selected = periods[:1]
+    for period in periods[1:] if kind is ScheduleStepKind.APPLICATION else []:
+        if period.start_date and period.start_date - timedelta(days=1) == selected[-1].end_date:
+            selected.append(period)
+    return merge_periods(selected) if selected else None
 
 
 def find_step_cells(table: Table) -> list[StepCell]:
@@ -133,26 +163,46 @@ def find_column_step_cells(table: Table) -> Iterator[StepCell]:
     for cell in table.cells:
         rows = [row for row in table.rows if cell in row]
         column_index = rows[0].index(cell)
-        cells_above = [row[column_index] for row in table.rows[: table.rows.index(rows[0])]]
+        rows_above = table.rows[: table.rows.index(rows[0])]
+        if spans_several_steps(cell, rows[0], rows_above):
+            continue
+        cells_above = [row[column_index] for row in rows_above]
         step_labels = read_labels(cells_above)
         # Below the dates comes a row of instructions, which can mention other dates.
         is_below_dates = len(step_labels) < len(list_distinct_cells(cells_above))
+        text = cell.spaced_text
         if is_below_dates and not DATE_START_PATTERN.search(cell.text[:MAX_DATE_OFFSET]):
-            continue
-        target_labels = [label for row in rows for label in read_labels(row[:column_index])]
-        complex_names = [row[0].label_text for row in rows] if has_complex_column else []
-        yield StepCell(cell.spaced_text, step_labels, target_labels, complex_names)
+            if not (on_site_date := ON_SITE_DATE_PATTERN.search(text)):
+                continue
+            text = text[on_site_date.start() :]
+        left_cells = list_distinct_cells([left for row in rows for left in row[:column_index]])
+        target_labels = [left.compact_text for left in left_cells if is_label(left)]
+        complex_names = [read_complex_name(row[0]) for row in rows] if has_complex_column else []
+        yield StepCell(text, step_labels, target_labels, complex_names)
+
+
+def spans_several_steps(cell: Cell, row: list[Cell], rows_above: list[list[Cell]]) -> bool:
+    """Without a rule between two columns, the dates of both steps are interleaved in one cell."""
+    step_types = {
+        classify_step(read_labels(cells_above))
+        for own_cell, *cells_above in zip(row, *rows_above, strict=True)
+        if own_cell is cell
+    }
+    return len(step_types) > 1
+
+
+def read_complex_name(cell: Cell) -> str:
+    return FOOTNOTE_MARK_PATTERN.sub("", cell.label_text)
 
 
 def read_labels(cells: list[Cell]) -> list[str]:
-    """Return the leading cells that are short and hold no date."""
-    labels = []
-    for cell in list_distinct_cells(cells):
-        text = cell.compact_text
-        if len(text) > MAX_LABEL_LENGTH or re.search(r"\d[.:]\d|개별|별도", text):
-            break
-        labels.append(text)
-    return labels
+    return [cell.compact_text for cell in takewhile(is_label, list_distinct_cells(cells))]
+
+
+def is_label(cell: Cell) -> bool:
+    """A label is short and holds no date."""
+    text = cell.compact_text
+    return len(text) <= MAX_LABEL_LENGTH and not re.search(r"\d[.:]\d|개별|별도", text)
 
 
 def classify_step(labels: list[str]) -> tuple[ScheduleStepKind, str] | None:
@@ -167,12 +217,13 @@ def classify_step(labels: list[str]) -> tuple[ScheduleStepKind, str] | None:
 def describe_target(cell: StepCell, kind: ScheduleStepKind, prefix: str) -> str:
     """Only the application days differ by rank and income."""
     target_labels = cell.target_labels if kind is ScheduleStepKind.APPLICATION else []
-    text = re.sub(r"\([^()]*불가\)", "", " ".join([*target_labels, *cell.step_labels[1:], prefix]))
+    labels = " ".join([*target_labels, *cell.step_labels[1:], prefix])
+    text = NON_TARGET_REMARK_PATTERN.sub("", labels)
     income_band = INCOME_BAND_PATTERN.search(text)
     income_names = [f"소득 {income_band[0].replace('%', '% ')}"] if income_band else []
-    return " ".join(
-        dict.fromkeys([*cell.complex_names, *income_names, *TARGET_PATTERN.findall(text)])
-    )
+    complex_names = ", ".join(dict.fromkeys(cell.complex_names))
+    targets = dict.fromkeys([complex_names, *income_names, *TARGET_PATTERN.findall(text)])
+    return " ".join(targets).strip()
 
 
 def read_application_paragraph(

@@ -2,8 +2,9 @@ import pytest
 from fpdf import FPDF
 
 from app.collector.pdf.layout.blocks import read_blocks
-from app.collector.pdf.layout.lines import build_lines
+from app.collector.pdf.layout.lines import build_lines, normalize_text
 from app.collector.pdf.layout.pages import Character
+from app.collector.pdf.layout.paragraphs import create_paragraph
 from app.collector.pdf.limits import MAX_PAGE_COUNT, MAX_PDF_BYTES, UnreadablePdfError
 from tests.collector.pdf.builder import build_pdf, start_pdf, write_parts
 
@@ -137,3 +138,11 @@ def test_rejects_a_file_with_too_many_pages():
 
     with pytest.raises(UnreadablePdfError, match=f"{MAX_PAGE_COUNT + 1} pages"):
         read_blocks(bytes(pdf.output()))
+
+
+def test_reads_a_wingdings_bullet_as_a_list_marker():
+    assert create_paragraph(normalize_text("Ÿ 신생아 가구"), 1).marker == "•"
+
+
+def test_does_not_read_a_cited_item_as_a_list_marker():
+    assert create_paragraph("㉮에 따라 공급받는 사람", 1).marker == ""

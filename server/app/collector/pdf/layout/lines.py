@@ -15,6 +15,8 @@ OVERPRINT_TOLERANCE = 1
 WORD_GAP_TO_HEIGHT_RATIO = 0.25
 PUNCTUATION_VARIANTS = str.maketrans(
     dict.fromkeys("ㆍ․‧・･⋅ᆞ∙", "·")
+    # The Wingdings bullets, where a PDF maps them to Windows-1252.
+    | {"Ÿ": "•", "ž": "·"}
     | dict.fromkeys("∼～〜", "~")
     | {"（": "(", "）": ")", "：": ":"}
 )

@@ -12,7 +12,7 @@ CIRCLED_NUMBER = "[①-⑳❶-❿➀-➉]"
 MARKER_PATTERN = re.compile(
     r"[■□▣◼◾∎▌▮◈◆◇●○◯❍◎◦◽￭ㅇ▶▷►▸‣➢➤☞⇒✔✓▪▫•·※]"
     r"|[*＊]+|[-‑–](?!\d+\))"
-    rf"|{CIRCLED_NUMBER}(?:-[㉮-㉻])?|[㉮-㉻㉠-㉭ⓐ-ⓩ]"
+    rf"|{CIRCLED_NUMBER}(?:-[㉮-㉻])?|[㉮-㉻㉠-㉭ⓐ-ⓩ](?!에 |의 |부터|까지)"
     r"|\d{1,2}(?:-\d{1,2})+(?:\.|(?= ))|\d{1,2}\.(?! ?\d{1,2}[.(])(?!\d)|\(?\d{1,2}\)"
     r"|[가나다라마바사아자차카타파하][.)](?= \S)|[Ⅰ-Ⅻ]\.?"
 )
@@ -56,7 +56,9 @@ def is_continuation(group: list[TextLine], line: TextLine, min_wrapped_right: fl
     if previous.text.endswith("니") and line.text.startswith("다."):
         return True
     if MARKER_PATTERN.match(line.text):
-        return previous.right >= min_wrapped_right and continues_item_references(group, line)
+        return previous.right >= min_wrapped_right and (
+            continues_item_references(group, line) or continues_word_series(group, line)
+        )
     if CAPTION_START_PATTERN.match(line.text):
         return False
     if line.baseline - previous.baseline > line.height * MAX_LINE_SPACING_RATIO:
@@ -80,6 +82,12 @@ def continues_item_references(group: list[TextLine], line: TextLine) -> bool:
         and not text.startswith(NOTE_MARKERS)
         and not text.endswith(("자", "분", "사람", "것", ".", ")"))
     )
+
+
+def continues_word_series(group: list[TextLine], line: TextLine) -> bool:
+    """In a lettered item, `시장·군수` can wrap just before the dot, which is also a bullet."""
+    is_in_item = re.match("[㉮-㉻]", group[0].text) and line.left > group[0].left
+    return bool(is_in_item and re.match("·[가-힣]", line.text))
 
 
 def create_paragraph(text: str, page_number: int) -> Paragraph:
