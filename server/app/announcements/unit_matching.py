@@ -10,8 +10,10 @@ GENERIC_NAME_PATTERN = re.compile(
     r"(?:경기)?행복주택|(?:국민|영구|통합공공|공공)임대(?:주택)?|장기전세(?:주택)?"
     r"|아파트|블록|블럭|BL|단지|지구|(?<!\d)-|[^\w-]"
 )
-TYPE_NOISE_PATTERN = re.compile(r"\(([A-Z]\d?)\)|\(.*?\)|형|㎡|타입|TYPE")
+TYPE_NOISE_PATTERN = re.compile(r"\(([A-Z]\d?)\)|\(.*?\)|형|㎡|타입|TYPE|(?<=[A-Z])-(?=[G-Z])")
 TYPE_CODE_PATTERN = re.compile(r"(?:0*(\d{2,})(?:\.\d+)?)?-?(?:([A-Z]+)-?(\d?))?")
+# `24ABC` lists three types. `59AH` and `55AS` are variants with prices of their own.
+TYPE_LETTER_LIST_PATTERN = re.compile(r"A?B?C?D?E?F?")
 APPLICANT_GROUP_PATTERN = re.compile(r"대학생|청년|신혼|한부모|고령|주거급여|근로자|창업|기숙사")
 ACCESSIBLE_UNIT_PATTERN = re.compile(r"(?<!비)주거약자(?!용?외)")
 MAX_AREA_DIFFERENCE_M2 = 1
@@ -68,8 +70,12 @@ def parse_type_codes(unit_type: str | None) -> frozenset[str]:
     for number, letters, suffix in TYPE_CODE_PATTERN.findall(label):
         size = number or size
         if size and (number or letters):
-            codes.update(f"{size}{letter}{suffix}" for letter in letters or [""])
+            codes.update(f"{size}{letter}{suffix}" for letter in split_type_letters(letters))
     return frozenset(codes or filter(None, [label]))
+
+
+def split_type_letters(letters: str) -> list[str]:
+    return list(letters) if letters and TYPE_LETTER_LIST_PATTERN.fullmatch(letters) else [letters]
 
 
 def find_applicant_groups(text: str | None) -> set[str]:

@@ -144,3 +144,11 @@ def test_locates_pdf_rows_by_their_complex_names():
     pdf_units = [build_pdf_unit(complex_name="하남시"), build_pdf_unit(complex_name="까치마을")]
 
     assert combine_fields(["region_code"], [], pdf_units) == [(HANAM,), (None,)]
+
+
+def test_does_not_give_a_type_the_price_of_its_variant():
+    pdf_units = [build_pdf_unit(), build_pdf_unit(unit_type="26AS", deposit_krw=39_000_000)]
+
+    rows = combine_fields(["unit_type", "deposit_krw"], [build_source_unit()], pdf_units)
+
+    assert rows == [("26A", 40_000_000), ("26AS", 39_000_000)]

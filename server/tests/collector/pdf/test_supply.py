@@ -168,9 +168,10 @@ def test_reads_the_recruited_count(table, expected):
     assert extract_fields(["units"], table) == expected
 
 
-def test_reduces_sale_prices_by_floor_to_the_lowest_standard_price():
+@pytest.mark.parametrize("option_header", ["구분", "타입별", "기본선택품목", "옵션"])
+def test_reduces_sale_prices_by_floor_to_the_lowest_standard_price(option_header):
     table = [
-        "주택형|층별|구분|주택가격(천원)",
+        f"주택형|층별|{option_header}|주택가격(천원)",
         "59A|1층|기본형|328,000",
         "^|^|마이너스옵션|298,000",
         "^|2층|기본형|335,000",
@@ -183,3 +184,67 @@ def test_does_not_read_the_reserve_price_of_a_shop_lease_as_a_sale_price():
     table = ["호실|임대면적|예정가격(원)", "101호|49.58|81,000,000"]
 
     assert extract_fields(["sale_price_krw"], table) == []
+
+
+def test_keeps_a_standard_price_that_has_no_minus_option():
+    table = ["주택형|구분|주택가격(천원)", "55A|기본형(마이너스옵션 선택 불가)|360,000"]
+
+    assert extract_fields(["category", "sale_price_krw"], table) == [(None, 360_000_000)]
+
+
+def test_counts_the_housing_fund_loan_as_an_installment():
+    table = ["타입|공급금액(천원)|계약금(천원)|잔금(천원)|주택도시기금(천원)"]
+    table += ["51A|400,000|40,000|305,000|55,000"]
+
+    assert extract_fields(["sale_price_krw"], table) == [(400_000_000,)]
+
+
+def test_lists_a_price_with_two_payment_plans_once():
+    table = ["주택형|타입별|주택가격(천원)", "74A|기본형|500,000"]
+    parts = ["■ 사전청약당첨자 대상", table, "■ 일반 당첨자 분양가격 납부조건 등 안내", table]
+
+    assert extract_fields(["complex_name", "unit_type"], *parts) == [(None, "74A")]
+
+
+def test_ignores_the_deposit_that_replaces_the_rent():
+    parts = ["■ 임대대상 및 조건", [TYPE_HEADER, "26A|40,000|170,000"]]
+    parts += ["• 전세로 계약할 수 있습니다.", ["주택형|전세보증금(천원)", "26A|74,000"]]
+
+    assert extract_fields(AMOUNTS, *parts) == [(40_000_000, 170_000)]
+
+
+def test_leaves_out_the_subtotal_of_a_block():
+    table = ["블록|주택형|모집호수", "A-1|A-1 합계|30", "^|74A|20", "^|84A|10"]
+
+    assert extract_fields(["unit_type", "units"], table) == [("74A", 20), ("84A", 10)]
+
+
+def test_does_not_report_one_of_several_equal_counts_as_the_total():
+    table = [f"{TYPE_HEADER}|모집호수", "26A|40,000|170,000|3", "26A|40,000|170,000|3"]
+
+    assert extract_fields(["deposit_krw", "units"], table) == [(40_000_000, None)]
+
+
+def test_takes_an_accessible_type_from_above_the_table():
+    parts = ["■ [31AS(주거약자용)] 임대조건", ["구간|임대보증금(천원)", "1구간|12,000"]]
+
+    assert extract_fields(["unit_type"], *parts) == [("31AS(주거약자용)",)]
+
+
+def test_separates_the_labels_on_the_lines_of_one_cell():
+    table = [
+        "단지 이름|주택형|공급대상|보증금(천원)",
+        "까치|46형\n일반|신혼부부\n한부모가족|90,000",
+    ]
+
+    rows = extract_fields(["complex_name", "unit_type", "category"], table)
+
+    assert rows == [("까치", "46형 일반", "신혼부부·한부모가족")]
+
+
+def test_follows_a_table_past_the_running_header_of_each_page():
+    parts = ["까치 더 퍼스트", "■ 임대조건", [TYPE_HEADER, "26A|40,000|170,000"]]
+    parts += [PAGE_BREAK, "까치 더 퍼스트", ["36A|50,000|210,000"]]
+    parts += [PAGE_BREAK, "까치 더 퍼스트", ["46A|60,000|250,000"]]
+
+    assert extract_fields(["unit_type"], *parts) == [("26A",), ("36A",), ("46A",)]

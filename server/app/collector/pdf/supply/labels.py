@@ -10,7 +10,8 @@ CATEGORY_REPLACEMENTS = (
     (r"소득\s*(?:無|없음|무(?![가-힣])|[X×])", "소득 없음"),
     (r"소득\s*(?:有|있음|유(?![가-힣])|[O○])", "소득 있음"),
     (r"\s*外", " 외"),
-    (r",?\s*\([^()]*포함\)|기본형|[「」｢｣‘’“”]|\s*계층(?=$|[(,])", ""),
+    (r",?\s*\([^()]*(?:포함|불가)\)|기본형|[「」｢｣‘’“”]|\s*계층(?=$|[(,])", ""),
+    (r"(?<=부부)(?=한부모)|(?<=대학생)(?=청년)|(?<=한부모가족)(?=[가-힣]{3})", "·"),
     (r"(?<=\S)(및 |등\))", r" \1"),
     (r"\s*([·(])\s*", r"\1"),
     (r",\s*", ", "),
@@ -19,7 +20,7 @@ CATEGORY_REPLACEMENTS = (
 
 def get_label_cells(row: list[Cell], columns: list[Column], role: Role) -> list[Cell]:
     cells = list_distinct_cells([row[column.index] for column in select_columns(columns, role)])
-    return [cell for cell in cells if cell.text != "-"]
+    return [cell for cell in cells if cell.text not in ("-", "기본형")]
 
 
 def read_complex_name(row: list[Cell], columns: list[Column]) -> str | None:
@@ -40,7 +41,7 @@ def read_unit_type(row: list[Cell], columns: list[Column]) -> str | None:
             unit_type = re.sub(r"\D.*", "", unit_type) + text
         else:
             unit_type = f"{unit_type} {text}".strip()
-    return unit_type or None
+    return re.sub(r"(?<=[A-Z형])(?=일반|주거약자)", " ", unit_type) or None
 
 
 def read_category(row: list[Cell], columns: list[Column], column_group: str) -> str | None:

@@ -40,9 +40,15 @@ def extract_supply_units(blocks: Sequence[Block]) -> list[SupplyUnit]:
             price_tables.append(UnitTable(table, units))
         elif any(unit.units or (unit.unit_type and unit.exclusive_area_m2) for unit in units):
             count_tables.append(UnitTable(table, units))
-    # A rental that can be bought later also prints a house price, which is not on offer now.
-    rent_tables = [table for table in price_tables if any(unit.deposit_krw for unit in table.units)]
-    return join_counts(merge_tables(rent_tables or price_tables), merge_tables(count_tables))
+    priced_units = merge_tables(select_standard_price_tables(price_tables))
+    return join_counts(priced_units, merge_tables(count_tables))
+
+
+def select_standard_price_tables(tables: list[UnitTable]) -> list[UnitTable]:
+    """A rental can also print a deposit that replaces the rent, or a price for buying later."""
+    rent_tables = [table for table in tables if any(unit.monthly_rent_krw for unit in table.units)]
+    deposit_tables = [table for table in tables if any(unit.deposit_krw for unit in table.units)]
+    return rent_tables or deposit_tables or tables
 
 
 def read_labelled_units(table: DataTable) -> list[SupplyUnit]:
@@ -118,10 +124,20 @@ def join_counts(priced_units: list[SupplyUnit], count_units: list[SupplyUnit]) -
             for candidate in count_units
             if (unit.complex_name, candidate.complex_name) in complex_names.items()
         ]
-        if matches := find_matching_units(unit, candidates):
+        matches = find_matching_units(unit, candidates)
+        matches = matches or find_matching_units(unit, candidates, has_variant_type)
+        if matches:
             complete_unit(unit, matches)
             joined_units += matches
     return priced_units + [unit for unit in count_units if unit not in joined_units and unit.units]
+
+
+def has_variant_type(unit: SupplyUnit, candidate: SupplyUnit) -> bool:
+    """A price table can say 55B where the table of areas lists only its variant 55BL."""
+    base_codes = {
+        code[:-1] for code in parse_type_codes(candidate.unit_type) if code[-2:].isalpha()
+    }
+    return bool(base_codes & parse_type_codes(unit.unit_type))
 
 
 def complete_unit(unit: SupplyUnit, matches: list[SupplyUnit]) -> None:
