@@ -24,6 +24,8 @@ CATEGORY_WORD = (
     r"|주거약자|다자녀(?:가구)?|신생아(?:가구)?|노부모부양|생애최초|산업?단지?근로자|창업인|소상공인|장애인|수급자"
 )
 CATEGORY_PATTERN = re.compile(rf"(?:(?:{CATEGORY_WORD})(?:[·,/]|및)?)+|\d순위|[가나]군")
+# Numbers the applicant groups within 우선공급 or 일반공급.
+GROUP_MARKER_PATTERN = re.compile(r"[❶-❿⓫-⓴]")
 SUPPLY_CLASS_PATTERN = re.compile(r".*특별공급|일반공급|우선공급|사전청약당첨자")
 
 
@@ -31,7 +33,8 @@ def get_title(paragraph: Paragraph) -> str | None:
     """Return the text without remarks, if it is short enough to be a heading."""
     title = re.split(r"[※*]", remove_parentheses(paragraph.text))[0].strip()
     is_heading = 1 < len(remove_whitespace(title)) <= MAX_HEADING_LENGTH
-    return title if is_heading and not title.endswith((".", "것")) and title[:2] != "<표" else None
+    is_sentence = title.endswith((".", "것", "갖춘 자"))
+    return title if is_heading and not is_sentence and not title.startswith("<표") else None
 
 
 def is_chapter_heading(block: Block, title_pattern: re.Pattern[str]) -> bool:
@@ -68,7 +71,7 @@ def read_section(heading: Block, following_blocks: Sequence[Block]) -> list[Bloc
     return [heading, *takewhile(is_in_section, following_blocks)]
 
 
-def parse_category_heading(paragraph: Paragraph) -> str | None:
+def parse_category_heading(paragraph: Paragraph, supply_class: str) -> str | None:
     """Return the short category name of a heading such as `3-2. 청년 계층(단지 목록)`."""
     title = re.sub(r" ?· ?", "·", get_title(paragraph) or "")
     name = re.sub(r" ?계층| ?(?:신청|입주) ?자격$", "", title)
@@ -78,6 +81,7 @@ def parse_category_heading(paragraph: Paragraph) -> str | None:
         (is_numbered and "-" in paragraph.marker and not re.search("기준|방법|순위", compact_name))
         or ((is_numbered or is_subheading(paragraph)) and CATEGORY_PATTERN.fullmatch(compact_name))
         or ((is_numbered or not paragraph.marker) and SUPPLY_CLASS_PATTERN.fullmatch(compact_name))
+        or (supply_class and GROUP_MARKER_PATTERN.fullmatch(paragraph.marker))
     )
     if not name or not is_category:
         return None

@@ -24,17 +24,26 @@ from app.text import remove_whitespace
 
 COMMON_CATEGORY = "공통"
 RANK_CATEGORY = "입주 순위"
-MAX_TEXT_LENGTH = 170
+PRIORITY_SUPPLY, GENERAL_SUPPLY = "우선공급", "일반공급"
+# High enough that a condition keeps the exceptions in its parentheses.
+MAX_TEXT_LENGTH = 320
 
 # The sentence that opens a list of conditions: "입주자모집공고일 현재 무주택자로서 …".
 LEAD_PATTERN = re.compile(
-    r"^.{0,50}(?:공고일|신청일).{0,20}현재.*(?:무주택|갖춘|충족|하나에해당)|^신청자격:|^무주택\w*로서"
+    r"^.{0,50}(?:공고일|신청일).{0,20}(?:현재|(?<=[일)])기준).*(?:무주택|갖춘|충족|하나에해당)|^신청자격:"
+    r"|^무주택\w*(?:\(.*\)으?)?로서|^다음의요건을모두"
 )
 CONDITION_END_PATTERN = re.compile(
     r"(?:것|자|사람|분|청년|구성원|가구|가족|계층|생|인|이하|주민|가능|배제)$"
 )
 LIST_MARKER_PATTERN = re.compile(rf"{CIRCLED_NUMBER}|[㉮-㉻◯]")
+CLAUSE_MARKER_PATTERN = re.compile(r"\(\d\)")
 NESTED_MARKER_PATTERN = re.compile(r"\d\)")
+# The app shows a flat list, in which only these markers tell where a nested list ends.
+VISIBLE_MARKER_PATTERN = re.compile(r"\d\)|[㉮-㉻]")
+INCOME_LIMIT_PATTERN = re.compile(r"소득.*\d%")
+SMALL_HOUSEHOLD_LIMIT_PATTERN = re.compile(r"2[인명].*(?:%|가산)")
+INCOME_EXCEPTION_PATTERN = re.compile(r"(?:단|다만),.*\d(?:%|퍼센트)")
 RANK_ITEM_PATTERN = re.compile(r"제?\d순위:")
 SELECTION_TITLE_PATTERN = re.compile(r"선정")
 EXPLANATION_TITLE_PATTERN = re.compile(
@@ -51,20 +60,20 @@ class SectionReader:
     def __init__(self) -> None:
         self.items: list[EligibilityItem] = []
         self._category = COMMON_CATEGORY
+        self._supply_class = ""
         self._subheading = ""
         self._is_in_condition_list = False
         self._is_in_selection_chapter = False
 
     def read_paragraph(self, paragraph: Paragraph) -> None:
-        if category := parse_category_heading(paragraph):
-            self._category, self._subheading, self._is_in_condition_list = category, "", True
-            self._is_in_selection_chapter = False
+        if category := parse_category_heading(paragraph, self._supply_class):
+            self._start_category(category)
         elif is_chapter_heading(paragraph, SECTION_TITLE_PATTERN):
-            self._category, self._subheading = COMMON_CATEGORY, ""
-            self._is_in_selection_chapter = False
+            self._start_chapter(is_selection=False)
         elif is_chapter_heading(paragraph, SELECTION_TITLE_PATTERN):
-            self._category, self._subheading = COMMON_CATEGORY, ""
-            self._is_in_selection_chapter = True
+            self._start_chapter(is_selection=True)
+        elif self._is_income_exception(paragraph):
+            self._add_item(self.items[-1].category, paragraph.text, paragraph)
         elif is_subheading(paragraph) and ":" not in paragraph.text:
             title = remove_whitespace(get_title(paragraph) or "")
             self._subheading = paragraph.text
@@ -87,8 +96,30 @@ class SectionReader:
 
     def read_income_summary(self, paragraph: Paragraph) -> None:
         """Use the overview's sentence where the section gives the limit only as a table."""
-        if not any(re.search(r"소득.*\d%", item.text) for item in self.items):
+        if not any(INCOME_LIMIT_PATTERN.search(item.text) for item in self.items):
             self._add_item(COMMON_CATEGORY, paragraph.text, paragraph)
+
+    def _start_chapter(self, *, is_selection: bool) -> None:
+        self._category, self._supply_class, self._subheading = COMMON_CATEGORY, "", ""
+        self._is_in_selection_chapter = is_selection
+
+    def _start_category(self, name: str) -> None:
+        # 우선공급 and 일반공급 list the same applicant groups, with different income limits.
+        if name in (PRIORITY_SUPPLY, GENERAL_SUPPLY):
+            self._supply_class = name
+        elif self._supply_class == PRIORITY_SUPPLY:
+            name = f"{name}({PRIORITY_SUPPLY})"
+        self._category, self._subheading = name, ""
+        self._is_in_condition_list, self._is_in_selection_chapter = True, False
+
+    def _is_income_exception(self, paragraph: Paragraph) -> bool:
+        """A footnote raises the preceding limit for households of one or two."""
+        return bool(
+            self.items
+            and INCOME_LIMIT_PATTERN.search(self.items[-1].text)
+            and not SMALL_HOUSEHOLD_LIMIT_PATTERN.search(self.items[-1].text)
+            and INCOME_EXCEPTION_PATTERN.match(paragraph.compact_text)
+        )
 
     def _accepts_ranks(self, rank_conditions: list[str]) -> bool:
         # Within a category, only one table with one row for each rank is short enough to list.
@@ -112,14 +143,18 @@ class SectionReader:
         elif self._is_list_item(paragraph) or (
             LIMIT_PATTERN.search(paragraph.compact_text) and is_condition(paragraph.text)
         ):
-            is_nested = NESTED_MARKER_PATTERN.match(paragraph.marker)
+            is_nested = VISIBLE_MARKER_PATTERN.match(paragraph.marker)
             text = f"{paragraph.marker} {paragraph.text}" if is_nested else paragraph.text
             self._add_item(self._category, text, paragraph)
 
     def _is_list_item(self, paragraph: Paragraph) -> bool:
         if NESTED_MARKER_PATTERN.match(paragraph.marker):
             return self._has_item(r"아래의? ?1\)") and is_condition(paragraph.text)
-        return self._is_in_condition_list and bool(LIST_MARKER_PATTERN.match(paragraph.marker))
+        if CLAUSE_MARKER_PATTERN.match(paragraph.marker):
+            return self._is_in_condition_list and is_condition(paragraph.text)
+        is_title = paragraph.compact_text.endswith("자격요건")
+        has_marker = bool(LIST_MARKER_PATTERN.match(paragraph.marker))
+        return self._is_in_condition_list and has_marker and not is_title
 
     def _is_under(self, title_pattern: re.Pattern[str]) -> bool:
         title = remove_parentheses(self._subheading).partition("※")[0]

@@ -13,14 +13,33 @@ LIMIT_PATTERN = re.compile(r"(?:소득|자산|자동차).*\d\)?(?:%|퍼센트|�
 # Limits rise with the number of children. This matches the label of the limit without any.
 BASE_LIMIT_PATTERN = re.compile(r"없|^0[명인]|그외|그밖|이외")
 ASSET_NAMES = ("총자산", "자동차")
-NESTED_LIST_REFERENCE_PATTERN = re.compile(r"다음의? (?:중 )?어느 ?하나에 해당하는 (?:사람으|자)")
+NESTED_LIST_REFERENCE_PATTERN = re.compile(r"(?:다음|아래)의? (?:중 )?어느 ?하나|,$")
+LIMIT_HEADER_PATTERN = re.compile(r"(?:소득|자산)기준")
+NO_CAR_PATTERN = re.compile(r"자동차를소유하고있지않을것")
+REMARK_HEADER_PATTERN = re.compile(r"비고")
 MAX_RANK_LABEL_LENGTH = 16
+
+
+def read_rows(table: Table) -> list[list[Cell]]:
+    """Return the distinct cells of each row, without a column of remarks."""
+    remark_cells = get_column_cells(table, REMARK_HEADER_PATTERN)
+    rows = ([cell for cell in row if cell not in remark_cells] for row in table.rows)
+    return list(filter(None, map(list_distinct_cells, rows)))
+
+
+def get_column_cells(table: Table, header_pattern: re.Pattern[str]) -> list[Cell]:
+    return [
+        cell
+        for header_cell, *cells in zip(*table.rows, strict=True)
+        if header_pattern.fullmatch(header_cell.compact_text)
+        for cell in cells
+    ]
 
 
 def read_rank_conditions(table: Table) -> list[str]:
     """Return texts such as `1순위(수급자 가구): …` for the rows that have a rank."""
     conditions = []
-    for *label_cells, text_cell in filter(None, map(list_distinct_cells, table.rows)):
+    for *label_cells, text_cell in read_rows(table):
         ranks = [m[1] for cell in label_cells if (m := RANK_PATTERN.fullmatch(cell.compact_text))]
         if not ranks:
             continue
@@ -47,8 +66,9 @@ def read_items(cell: Cell) -> list[str]:
 
 
 def inline_nested_items(text: str, nested_texts: list[str]) -> str:
-    if nested_texts and (reference := NESTED_LIST_REFERENCE_PATTERN.search(text)):
-        return text.replace(reference[0], ", ".join(nested_texts))
+    if nested_texts and NESTED_LIST_REFERENCE_PATTERN.search(text):
+        separator = " " if text.endswith(",") else ": "
+        return text + separator + " / ".join(nested_texts)
     limits = [nested for nested in nested_texts if LIMIT_PATTERN.search(remove_whitespace(nested))]
     return f"{text}({', '.join(limits)})" if limits else text
 
@@ -66,13 +86,13 @@ def get_marker_style(marker: str) -> str:
 
 
 def read_limit_conditions(table: Table) -> list[str]:
-    """Return the limits that are written out in rows labelled 소득 or 자산."""
-    return [
-        text
-        for *label_cells, text_cell in filter(None, map(list_distinct_cells, table.rows))
+    """Return the limits that are written out in rows or columns labelled 소득 or 자산."""
+    cells = get_column_cells(table, LIMIT_HEADER_PATTERN) + [
+        text_cell
+        for *label_cells, text_cell in read_rows(table)
         if any(re.search("소득|자산|기준", cell.compact_text) for cell in label_cells)
-        for text in read_limits(text_cell)
     ]
+    return [text for cell in cells for text in read_limits(cell)]
 
 
 def read_base_asset_limits(table: Table) -> list[str]:
@@ -80,7 +100,7 @@ def read_base_asset_limits(table: Table) -> list[str]:
     amounts_by_asset = defaultdict(set)
     for row_index, row in enumerate(table.rows):
         for column_index, cell in enumerate(row):
-            match = re.fullmatch(r"([\d,]+만?원)(?:이하)?", cell.compact_text)
+            match = re.fullmatch(r"([\d,]+만?원|[\d,]{10,})(?:이하)?", cell.compact_text)
             if match is None:
                 continue
             cells_above = [upper_row[column_index] for upper_row in table.rows[:row_index]]
@@ -93,4 +113,9 @@ def read_base_asset_limits(table: Table) -> list[str]:
         for asset, (amount, *other_amounts) in amounts_by_asset.items()
         if amount and not other_amounts
     ]
-    return [f"{', '.join(limits)}(출산 자녀가 있으면 기준 완화)"] if limits else []
+    if not limits:
+        return []
+    car_bans = [
+        cell.spaced_text for cell in table.cells if NO_CAR_PATTERN.fullmatch(cell.compact_text)
+    ]
+    return [f"{', '.join(limits)}(출산 자녀가 있으면 기준 완화)", *car_bans]
