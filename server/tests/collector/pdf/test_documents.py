@@ -19,6 +19,8 @@ def extract_documents(*parts):
         ("임신진단서 또는임신확인서", ("임신진단서 또는 임신확인서", None)),
         ("(배우자) 주민등록표등본", ("배우자 주민등록표등본", None)),
         ("(재학생) 재학증명서", ("재학증명서", "재학생")),
+        ("주민등록표등본 1통 - 상세로 발급", ("주민등록표등본", None)),
+        ("주민등록표등본 주민등록표초본", ("주민등록표등본, 주민등록표초본", None)),
         ("소득을 확인할 수 있는 서류", None),
         ("행정복지센터에서", None),
     ],
@@ -63,3 +65,33 @@ def test_names_every_category_that_needs_a_repeated_document():
 
 def test_leaves_out_documents_for_applying_through_a_proxy():
     assert extract_documents(["구 분|구 비 서 류", "배우자가 대리 신청할 때|위임장"]) == []
+
+
+@pytest.mark.parametrize(
+    "caption",
+    [
+        "■ 임대조건 상한 대상자 제출서류",
+        "■ 입주 시 제출서류",
+        "■ 추가 제출서류 ※ 중복되면 1부만 제출",
+    ],
+)
+def test_marks_the_documents_of_some_applicants_as_conditional(caption):
+    [document] = extract_documents(caption, [HEADER, "수급자 증명서||1통"])
+
+    assert document.is_conditional
+
+
+def test_applies_a_condition_to_every_row_that_the_name_spans():
+    table = [HEADER, "혼인관계증명서|(제출대상) 신혼부부|1통", "^|상세로 발급|^"]
+
+    [document] = extract_documents(table)
+
+    assert document.is_conditional
+
+
+def test_marks_a_list_of_applicants_that_is_incomplete():
+    table = ["공급대상|제출서류", "해당자만 제출|재직증명서", "신혼부부|재직증명서"]
+
+    [document] = extract_documents(table)
+
+    assert document.note == "신혼부부 등"

@@ -1,13 +1,14 @@
 """Extracts the checklist of required documents from the tables that list them."""
 
 import re
+from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
 from app.announcements.content import RequiredDocument
 from app.announcements.unit_matching import APPLICANT_GROUP_PATTERN
 from app.collector.pdf.documents.names import read_document_names
-from app.collector.pdf.documents.notes import join_notes, read_remarks, read_target
+from app.collector.pdf.documents.notes import join_conditions, join_notes, read_remarks, read_target
 from app.collector.pdf.layout.blocks import Block
 from app.collector.pdf.layout.paragraphs import Paragraph
 from app.collector.pdf.layout.tables import Cell, Table, has_same_columns, list_distinct_cells
@@ -22,7 +23,7 @@ TARGET_HEADER_PATTERN = re.compile(r"대상|계층|자격|항목|배점|종사�
 # Documents for signing the contract, and proof of identity at the counter.
 OTHER_PURPOSE_PATTERN = re.compile(r"직접신청|본인신청|대리신청|대리인|계약시")
 CONDITIONAL_CAPTION_PATTERN = re.compile(
-    r"추가|해당|보완|기타|입증|배점|증명서|확인서류|대상자별|계층|순위"
+    r"추가|해당|보완|기타|입증|배점|증명서|확인서류|대상자별|계층|순위|상한|^입주시"
 )
 COMMON_CAPTION_PATTERN = re.compile(r"공통|기본|필수서류")
 CONDITIONAL_MARK_PATTERN = re.compile(r"해당자|해당시|해당하는자만|선택(?:사항|\W|$)|^추가")
@@ -30,7 +31,7 @@ CONDITIONAL_NOTE_PATTERN = re.compile(
     r"해당자(?!격)|경우(?:에만|에한)|한해|한하여제출|추가제출|희망하는자"
     r"|경우(?:\(.*\))?$|경우.*제출$|현장방문|^\(제출대상\)(?!.*(?:전체|전원))"
 )
-CONDITIONAL_NAME_PATTERN = re.compile(r"^(?:임신|입양|외국인|장애인)")
+CONDITIONAL_NAME_PATTERN = re.compile(r"^(?:임신|입양|외국인|장애인|임대차계약|분양계약|출자증)")
 NAME_VARIATION_PATTERN = re.compile(r"\W|및|표(?= ?[등초]본)|^(?:공급)?신청자의|(?<=자)의 ")
 APPLICANT_LABEL_PATTERN = re.compile(
     rf"{APPLICANT_GROUP_PATTERN.pattern}|^대상자$|다자녀|노부모|생애최초|신생아"
@@ -50,13 +51,18 @@ class DocumentColumns:
 
 def extract_required_documents(blocks: Sequence[Block]) -> list[RequiredDocument]:
     """Return each document once, with those that every applicant submits first."""
-    documents_by_name: dict[str, RequiredDocument] = {}
+    documents_by_name = defaultdict(list)
     for document in sorted(read_documents(blocks), key=lambda document: document.is_conditional):
         key = NAME_VARIATION_PATTERN.sub("", remove_parentheses(document.name))
-        first = documents_by_name.setdefault(key, document)
-        if first.is_conditional:
-            first.note = join_notes([first.note, document.note])
-    return list(documents_by_name.values())
+        documents_by_name[key].append(document)
+    return [merge_documents(documents) for documents in documents_by_name.values()]
+
+
+def merge_documents(documents: list[RequiredDocument]) -> RequiredDocument:
+    if not documents[0].is_conditional:
+        return documents[0]
+    note = join_conditions([document.note for document in documents])
+    return documents[0].model_copy(update={"note": note})
 
 
 def read_documents(blocks: Sequence[Block]) -> Iterator[RequiredDocument]:
@@ -73,12 +79,22 @@ def read_documents(blocks: Sequence[Block]) -> Iterator[RequiredDocument]:
         elif not (isinstance(previous, Table) and has_same_columns(previous, block)):
             columns = None
         if columns:
-            for row in rows:
-                yield from read_row(row, columns, is_conditional_table)
+            yield from read_rows(rows, columns, is_conditional_table)
+
+
+def read_rows(
+    rows: list[list[Cell]], columns: DocumentColumns, is_conditional_table: bool
+) -> Iterator[RequiredDocument]:
+    """Of the rows that one name spans, the first says who submits the document."""
+    first_rows: dict[Cell, list[Cell]] = {}
+    for row in rows:
+        first_row = first_rows.setdefault(row[columns.name_index], row)
+        is_conditional = is_conditional_table or is_conditional_row(first_row, columns)
+        yield from read_row(row, columns, is_conditional or is_conditional_row(row, columns))
 
 
 def is_caption(paragraph: Paragraph) -> bool:
-    title = remove_parentheses(paragraph.compact_text)
+    title = remove_parentheses(paragraph.compact_text).partition("※")[0]
     is_title = len(title) <= MAX_CAPTION_LENGTH and title.endswith(("서류", "증명서"))
     return is_title and not paragraph.is_footnote
 
@@ -114,7 +130,7 @@ def read_header(table: Table) -> DocumentColumns | None:
 
 
 def read_row(
-    row: list[Cell], columns: DocumentColumns, is_conditional_table: bool
+    row: list[Cell], columns: DocumentColumns, is_conditional: bool
 ) -> list[RequiredDocument]:
     if any(OTHER_PURPOSE_PATTERN.search(cell.compact_text) for cell in row[: columns.name_index]):
         return []
@@ -125,7 +141,6 @@ def read_row(
     if name_cell is None:
         return []
     remarks = [text for cell in note_cells if cell is not name_cell for text in read_remarks(cell)]
-    is_conditional = is_conditional_row(row, columns, is_conditional_table)
     target = read_target([cell for cell in cells if cell is not name_cell])
     return [
         RequiredDocument(
@@ -138,13 +153,11 @@ def read_row(
     ]
 
 
-def is_conditional_row(
-    row: list[Cell], columns: DocumentColumns, is_conditional_table: bool
-) -> bool:
+def is_conditional_row(row: list[Cell], columns: DocumentColumns) -> bool:
     note_cell = None if columns.note_index is None else row[columns.note_index]
     first_remark = note_cell.paragraphs[0].compact_text if note_cell and note_cell.text else ""
     labels = [cell.compact_text for cell in row if cell is not note_cell]
-    if is_conditional_table or (columns.has_targets and not labels[0].startswith("공통")):
+    if columns.has_targets and not row[0].compact_text.startswith("공통"):
         return True
     group_cells = [
         cell for cell in row[: columns.name_index] if cell is not row[columns.name_index]

@@ -24,7 +24,10 @@ ANNOTATION_PATTERN = re.compile(
     r"|(?:각 ?)?\d ?[통부](?![가-힣])"
 )
 INSTRUCTION_START_PATTERN = re.compile(r"(?<=[^(])(?:[※*•]| - )")
-NAME_SEPARATOR_PATTERN = re.compile(r" ?/ ?|(?<=증명서) +(?=\w{2,}[서의])")
+TRAILING_INSTRUCTION_PATTERN = re.compile(r" [-–] .*")
+NAME_SEPARATOR_PATTERN = re.compile(
+    r" ?/ ?|(?<=증명서|확인서|확인원|추천서|표등본|상세\)) +(?!또는|및|사본|제출)(?=\w{3})"
+)
 MISSING_SPACE_PATTERN = re.compile(r"(?<=[\w)])(?=또는|및)|(?<=또는)|(?<=및)|(?<=\))(?=제공)")
 QUALIFIER_PATTERN = re.compile(r"\(([^()]{2,25})\) ?|([^:()]{2,25}?) ?: ?")
 OWNER_PATTERN = re.compile(r"(?:신청자의 )?배우자|피부양자|세대원|부모")
@@ -46,7 +49,7 @@ def read_document_names(cell: Cell) -> list[DocumentName]:
 
 
 def parse_document_name(text: str) -> DocumentName | None:
-    name_text = ANNOTATION_PATTERN.sub("", text).strip()
+    name_text = ANNOTATION_PATTERN.sub("", TRAILING_INSTRUCTION_PATTERN.sub("", text)).strip()
     qualifier = None
     if match := QUALIFIER_PATTERN.match(name_text):
         qualifier, name_text = match[1] or match[2], name_text[match.end() :]

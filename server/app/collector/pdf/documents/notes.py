@@ -45,6 +45,16 @@ def join_notes(notes: Sequence[str | None]) -> str | None:
         if note in joined:
             continue
         if joined and (joined.endswith(OMISSION_SUFFIX) or len(joined + note) > MAX_NOTE_LENGTH):
-            return joined.removesuffix(OMISSION_SUFFIX).rstrip(".") + OMISSION_SUFFIX
+            return mark_omission(joined)
         joined = joined + NOTE_SEPARATOR + note if joined else note
     return joined or None
+
+
+def join_conditions(notes: Sequence[str | None]) -> str | None:
+    """Join the notes of a repeated document. None stands for applicants that could not be read."""
+    joined = join_notes(notes)
+    return mark_omission(joined) if joined and None in notes else joined
+
+
+def mark_omission(note: str) -> str:
+    return note.removesuffix(OMISSION_SUFFIX).rstrip(".") + OMISSION_SUFFIX
