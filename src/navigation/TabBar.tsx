@@ -2,6 +2,8 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {Pressable, Text, View} from 'react-native';
 import {Icon, type IconName} from '../components/ui/Icon';
+import {useIsLargeText} from '../components/ui/LargeTextContext';
+import {useLanguage} from '../hooks/useLanguage';
 import type {TabParamList} from './navigation.types';
 
 type TabName = keyof TabParamList;
@@ -29,6 +31,12 @@ interface TabButtonProps {
 function TabButton({name, isSelected, onPress}: TabButtonProps) {
   const {t} = useTranslation();
   const label = t(`common.tabs.${name}`);
+  const language = useLanguage();
+  // Only the Korean labels are short enough to enlarge.
+  const isLabelEnlarged = useIsLargeText() && language === 'ko';
+  const sizeClasses = isLabelEnlarged
+    ? 'text-[18px] leading-[22px]'
+    : 'text-[12px] leading-[16px]';
   const icons = TAB_ICONS[name];
   const indicatorClass = isSelected ? 'bg-primary' : 'bg-surface';
   const labelClass = isSelected ? 'text-heading' : 'text-muted';
@@ -47,10 +55,10 @@ function TabButton({name, isSelected, onPress}: TabButtonProps) {
           color={isSelected ? 'on-primary' : 'muted'}
         />
       </View>
-      {/* Five scaled labels cannot fit. As in the system tab bar, a long press enlarges one. */}
+      {/* Five fully scaled labels cannot fit. As in the system tab bar, a long press shows one. */}
       <Text
         allowFontScaling={false}
-        className={`font-strong text-[12px] leading-[16px] ${labelClass}`}>
+        className={`font-strong ${sizeClasses} ${labelClass}`}>
         {label}
       </Text>
     </Pressable>

@@ -48,21 +48,22 @@ export const AnnouncementCard = memo(function AnnouncementCardView({
         })
       }
       {...accessibilityProps}>
-      <View className="flex-row flex-wrap items-center gap-1.5">
-        <AnnouncementBadges announcement={announcement} today={today} />
-        {extraBadgeLabel !== undefined && <Badge label={extraBadgeLabel} />}
-        {isNew && (
-          <View
-            role="img"
-            aria-label={t('announcements.new')}
-            className="h-2 w-2 rounded-full bg-indicator"
-          />
-        )}
+      <View className="flex-row flex-wrap items-center justify-between gap-1.5">
+        <View className="max-w-full flex-row flex-wrap items-center gap-1.5">
+          <AnnouncementBadges announcement={announcement} today={today} />
+          {extraBadgeLabel !== undefined && <Badge label={extraBadgeLabel} />}
+          {isNew && (
+            <View
+              role="img"
+              aria-label={t('announcements.new')}
+              className="h-2 w-2 rounded-full bg-indicator"
+            />
+          )}
+        </View>
         {countdown && (
           <AppText
             variant="label"
-            tone={countdown.isUrgent ? 'danger' : 'heading'}
-            className="ml-auto">
+            tone={countdown.isUrgent ? 'danger' : 'heading'}>
             {countdown.label}
           </AppText>
         )}

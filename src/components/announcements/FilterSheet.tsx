@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../ui/Button';
+import {useIsLargeText} from '../ui/LargeTextContext';
 import {Sheet, type SheetProps} from '../ui/Sheet';
 
 interface FilterSheetProps extends Omit<SheetProps, 'footer'> {
@@ -14,6 +15,7 @@ export function FilterSheet({
   ...sheetProps
 }: FilterSheetProps) {
   const {t} = useTranslation();
+  const labelKey = useIsLargeText() ? 'showCount' : 'showResults';
   return (
     <Sheet
       {...sheetProps}
@@ -27,7 +29,7 @@ export function FilterSheet({
           />
           <Button
             className="grow-[20]"
-            label={t('announcements.filters.showResults', {count: resultCount})}
+            label={t(`announcements.filters.${labelKey}`, {count: resultCount})}
             onPress={sheetProps.onClose}
           />
         </>

@@ -17,13 +17,11 @@ export function StatusFilterControl({
   const selectedStatus = useFilterStore(state => state.status);
   const hasSynced = useAnnouncementStore(state => state.lastSyncedAt !== null);
 
-  const options = STATUS_FILTERS.map(value => {
-    const name = t(`announcements.filters.statuses.${value}`);
-    return {
-      value,
-      label: hasSynced ? `${name} ${matchesByStatus[value].length}` : name,
-    };
-  });
+  const options = STATUS_FILTERS.map(value => ({
+    value,
+    label: t(`announcements.filters.statuses.${value}`),
+    count: hasSynced ? matchesByStatus[value].length : undefined,
+  }));
 
   return (
     <SegmentedControl

@@ -8,11 +8,13 @@ import {formatRegions} from '../../utils/announcements/formatAnnouncement';
 import {formatDate} from '../../utils/formatDate';
 import {AnnouncementBadges} from '../announcements/AnnouncementBadges';
 import {AppText} from '../ui/AppText';
+import {useIsLargeText} from '../ui/LargeTextContext';
 
 export function DetailHeader({announcement}: {announcement: Announcement}) {
   const {t} = useTranslation();
   const today = useToday();
   const preferredRegions = usePreferredRegions(announcement);
+  const titleVariant = useIsLargeText() ? 'section' : 'title';
   const {provider, title} = announcement;
   const captionParts = [
     provider === 'GH' || provider === 'LH'
@@ -29,7 +31,7 @@ export function DetailHeader({announcement}: {announcement: Announcement}) {
       <View className="flex-row flex-wrap gap-1.5">
         <AnnouncementBadges announcement={announcement} today={today} />
       </View>
-      <AppText role="heading" variant="title" tone="heading">
+      <AppText role="heading" variant={titleVariant} tone="heading">
         {title}
       </AppText>
       <AppText variant="caption" tone="muted">

@@ -9,7 +9,9 @@ import type {AnnouncementDetail} from '../../types/announcement.types';
 import {AppText} from '../ui/AppText';
 import {Card} from '../ui/Card';
 import {ExpandableRows} from '../ui/ExpandableRows';
+import {useIsLargeText} from '../ui/LargeTextContext';
 import {SelectionIcon} from '../ui/OptionRow';
+import {RowText} from '../ui/RowText';
 import {SectionHeader} from '../ui/SectionHeader';
 import {PdfNotice} from './PdfNotice';
 import {PdfPageLink} from './PdfPageLink';
@@ -24,23 +26,17 @@ interface ChecklistCardProps {
 }
 
 function DocumentRow({item}: {item: ChecklistItem}) {
+  const isLargeText = useIsLargeText();
   return (
     <Pressable
       role="checkbox"
       aria-checked={item.isChecked}
       onPress={() => toggleDocument(item.key)}
-      className="min-h-12 flex-row items-center gap-3 py-3.5 active:opacity-60">
-      <SelectionIcon isSelected={item.isChecked} />
-      <View className="flex-1">
-        <AppText variant="bodyStrong" tone="heading">
-          {item.name}
-        </AppText>
-        {item.note !== null && (
-          <AppText variant="caption" tone="muted">
-            {item.note}
-          </AppText>
-        )}
+      className="min-h-12 flex-row gap-3 py-3.5 active:opacity-60">
+      <View className={isLargeText ? 'my-2' : '-my-0.5'}>
+        <SelectionIcon isSelected={item.isChecked} />
       </View>
+      <RowText title={item.name} description={item.note ?? undefined} />
     </Pressable>
   );
 }

@@ -15,6 +15,9 @@ import {TextLink} from '../ui/TextLink';
 import {PdfNotice} from './PdfNotice';
 import {PdfPageLink} from './PdfPageLink';
 
+// A longer first category would push the names of the others off the screen.
+const MAX_EXPANDED_TEXT_LENGTH = 200;
+
 interface EligibilityAccordionProps {
   announcementId: string;
   items: EligibilityItem[];
@@ -22,13 +25,11 @@ interface EligibilityAccordionProps {
 
 function Requirement({text}: {text: string}) {
   return (
-    <View className="flex-row gap-1.5">
+    <View className="flex-row gap-2 pb-1">
       <AppText aria-hidden tone="muted">
-        ·
+        •
       </AppText>
-      <AppText tone="muted" className="flex-1">
-        {text}
-      </AppText>
+      <AppText className="flex-1">{text}</AppText>
     </View>
   );
 }
@@ -41,13 +42,18 @@ function EligibilityAccordion({
     [...items].sort((first, second) => first.order - second.order),
     item => item.category,
   );
+  const [, firstItems] = categories[0];
+  const isFirstExpanded =
+    categories.length === 1 ||
+    firstItems.map(item => item.text).join('').length <=
+      MAX_EXPANDED_TEXT_LENGTH;
   return (
     <DividedCard>
       {categories.map(([category, categoryItems], categoryIndex) => (
         <AccordionItem
           key={category}
           title={category}
-          isInitiallyExpanded={categoryIndex === 0}>
+          isInitiallyExpanded={categoryIndex === 0 && isFirstExpanded}>
           {categoryItems.map(({text}, index) => (
             <Requirement key={index} text={text} />
           ))}

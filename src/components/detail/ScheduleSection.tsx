@@ -10,6 +10,7 @@ import {
 import {AppText} from '../ui/AppText';
 import {Badge} from '../ui/Badge';
 import {Card} from '../ui/Card';
+import {useIsLargeText} from '../ui/LargeTextContext';
 import {SectionHeader} from '../ui/SectionHeader';
 import {PdfPageLink} from './PdfPageLink';
 
@@ -40,9 +41,10 @@ function DateRange({text}: {text: string}) {
 function TimelineRow({entry, isLast}: TimelineRowProps) {
   const {t} = useTranslation();
   const {label, dateText, state} = entry;
+  const offsetClass = useIsLargeText() ? 'top-2.5' : 'top-0';
   return (
     <View accessible className="flex-row gap-3">
-      <View className="w-6 items-center">
+      <View className={`w-6 items-center ${offsetClass}`}>
         <View className={`rounded-full ${MARKER_CLASSES[state]}`} />
         {!isLast && <View className="w-0.5 flex-1 bg-border" />}
       </View>

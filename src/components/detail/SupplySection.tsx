@@ -1,4 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AMOUNT_FIELDS} from '../../constants/amountFields';
 import {usePreferredRegions} from '../../hooks/usePreferredRegions';
 import type {AnnouncementDetail} from '../../types/announcement.types';
 import {
@@ -55,7 +57,9 @@ function SupplyCard({detail, groups}: SupplyCardProps) {
             title={group.complexName ?? t('detail.supply.otherComplex')}
             description={summarizeComplex(group, amountFields[0]) || undefined}
             isInitiallyExpanded={index === 0}>
-            <SupplyTable units={group.units} {...tableProps} />
+            <View className="-mx-2.5 rounded-md bg-background px-2.5">
+              <SupplyTable units={group.units} {...tableProps} />
+            </View>
             <PdfPageLink announcementId={id} items={group.units} />
           </AccordionItem>
         ))}
@@ -70,21 +74,32 @@ export function SupplySection({detail}: {detail: AnnouncementDetail}) {
     detail.supplyUnits,
     usePreferredRegions(detail),
   );
+  const hasAmounts = detail.supplyUnits.some(unit =>
+    AMOUNT_FIELDS.some(field => unit[field]),
+  );
   return (
     <>
       <SectionHeader title={t('detail.supply.title')}>
         {groups.length === 1 && (
           <PdfPageLink announcementId={detail.id} items={detail.supplyUnits} />
         )}
+        {groups.length > 1 && (
+          <AppText variant="caption" tone="muted">
+            {t('detail.supply.complexCount', {count: groups.length})}
+          </AppText>
+        )}
       </SectionHeader>
-      {groups.length === 0 ? (
+      {!hasAmounts && (
         <PdfNotice
           announcementId={detail.id}
-          message={t('detail.supply.empty')}
+          message={t(
+            groups.length === 0
+              ? 'detail.supply.empty'
+              : 'detail.supply.noAmounts',
+          )}
         />
-      ) : (
-        <SupplyCard detail={detail} groups={groups} />
       )}
+      {groups.length > 0 && <SupplyCard detail={detail} groups={groups} />}
     </>
   );
 }

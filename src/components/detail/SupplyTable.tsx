@@ -6,16 +6,17 @@ import {formatArea, formatNumber} from '../../utils/formatNumber';
 import {
   type AmountField,
   formatAmountLines,
+  formatUnitType,
 } from '../../utils/detail/supplyTable';
 import {AppText} from '../ui/AppText';
 import {Divider} from '../ui/Divider';
 import {ExpandableRows} from '../ui/ExpandableRows';
+import {useIsLargeText} from '../ui/LargeTextContext';
 
 const INITIAL_ROW_COUNT = 8;
 
 interface TableRowProps {
   typeCell: ReactNode;
-  countCell: ReactNode;
   amountCell: ReactNode;
 }
 
@@ -30,15 +31,19 @@ interface SupplyTableProps {
   amountFields: AmountField[];
 }
 
-/** With large text, the amount cell wraps onto a line of its own. */
-function TableRow({typeCell, countCell, amountCell}: TableRowProps) {
-  return (
-    <View accessible className="flex-row flex-wrap items-center gap-1 py-3">
-      <View className="min-w-[88px] flex-1">{typeCell}</View>
-      <View className="min-w-8 items-end">{countCell}</View>
-      <View className="ml-auto min-w-[40%] max-w-full items-end pl-2">
+function TableRow({typeCell, amountCell}: TableRowProps) {
+  if (useIsLargeText()) {
+    return (
+      <View accessible className="items-start py-3">
+        {typeCell}
         {amountCell}
       </View>
+    );
+  }
+  return (
+    <View accessible className="flex-row gap-3 py-3">
+      <View className="flex-1">{typeCell}</View>
+      <View className="max-w-[60%] items-end">{amountCell}</View>
     </View>
   );
 }
@@ -53,55 +58,55 @@ function ColumnTitle({title}: {title: string}) {
 
 function TypeCell({unit}: {unit: SupplyUnit}) {
   const {t} = useTranslation();
-  const {unitType, category, exclusiveAreaM2} = unit;
+  const {unitType, category, exclusiveAreaM2, units: count} = unit;
   return (
     <>
       <AppText>
         <AppText variant="bodyStrong" tone="heading">
-          {unitType ?? category ?? t('detail.supply.anyUnitType')}
+          {unitType
+            ? formatUnitType(unitType)
+            : category ?? t('detail.supply.anyUnitType')}
         </AppText>
         {unitType && category ? ` ${category}` : null}
       </AppText>
-      <AppText variant="caption" tone="muted">
-        {exclusiveAreaM2
-          ? formatArea(exclusiveAreaM2)
-          : t('detail.supply.unknownArea')}
-      </AppText>
+      <View className="max-w-full flex-row flex-wrap gap-x-2">
+        <AppText variant="caption" tone="muted" className="shrink">
+          {exclusiveAreaM2
+            ? formatArea(exclusiveAreaM2)
+            : t('detail.supply.unknownArea')}
+        </AppText>
+        {count ? (
+          <AppText variant="captionStrong" tone="info">
+            {t('detail.supply.unitCount', {
+              count,
+              countText: formatNumber(count),
+            })}
+          </AppText>
+        ) : null}
+      </View>
     </>
   );
 }
 
-/** Names its unit, because the count of a wrapped row is not under its column title. */
-function CountCell({count}: {count: number | null}) {
-  const {t} = useTranslation();
-  return count ? (
-    <AppText variant="caption" className="text-right">
-      {t('detail.supply.unitCount', {count, countText: formatNumber(count)})}
-    </AppText>
-  ) : (
-    <AppText aria-hidden tone="muted">
-      –
-    </AppText>
-  );
-}
-
 function AmountCell({unit, amountFields}: AmountCellProps) {
+  const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const [firstLine, ...otherLines] = formatAmountLines(unit, amountFields);
   const isFirstAmountKnown = Boolean(unit[amountFields[0]]);
   return (
     <>
+      {isLargeText && (
+        <AppText variant="caption" tone="muted" className="mt-2">
+          {t(`detail.supply.amountColumns.${amountFields[0]}`)}
+        </AppText>
+      )}
       <AppText
         variant={isFirstAmountKnown ? 'bodyStrong' : 'caption'}
-        tone={isFirstAmountKnown ? 'heading' : 'muted'}
-        className="text-right">
+        tone={isFirstAmountKnown ? 'heading' : 'muted'}>
         {firstLine}
       </AppText>
       {otherLines.map(line => (
-        <AppText
-          key={line}
-          variant="caption"
-          tone="muted"
-          className="text-right">
+        <AppText key={line} variant="caption" tone="muted">
           {line}
         </AppText>
       ))}
@@ -109,30 +114,34 @@ function AmountCell({unit, amountFields}: AmountCellProps) {
   );
 }
 
+/** With large text, a row's cells are stacked and labelled, and there is no header row. */
 export function SupplyTable({
   supplyType,
   units,
   amountFields,
 }: SupplyTableProps) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const typeColumn = supplyType === 'commercial' ? 'shopColumn' : 'typeColumn';
   const amountTitle = amountFields
     .map(field => t(`detail.supply.amountColumns.${field}`))
     .join(' · ');
   return (
     <View>
-      <TableRow
-        typeCell={<ColumnTitle title={t(`detail.supply.${typeColumn}`)} />}
-        countCell={<ColumnTitle title={t('detail.supply.countColumn')} />}
-        amountCell={<ColumnTitle title={amountTitle} />}
-      />
-      <Divider />
+      {!isLargeText && (
+        <>
+          <TableRow
+            typeCell={<ColumnTitle title={t(`detail.supply.${typeColumn}`)} />}
+            amountCell={<ColumnTitle title={amountTitle} />}
+          />
+          <Divider />
+        </>
+      )}
       <ExpandableRows initialCount={INITIAL_ROW_COUNT}>
         {units.map((unit, index) => (
           <TableRow
             key={index}
             typeCell={<TypeCell unit={unit} />}
-            countCell={<CountCell count={unit.units} />}
             amountCell={<AmountCell unit={unit} amountFields={amountFields} />}
           />
         ))}

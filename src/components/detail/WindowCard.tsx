@@ -10,6 +10,7 @@ import {formatDay} from '../../utils/formatDate';
 import {AppText} from '../ui/AppText';
 import {Card} from '../ui/Card';
 import {Icon} from '../ui/Icon';
+import {useIsLargeText} from '../ui/LargeTextContext';
 import {ProgressBar} from '../ui/ProgressBar';
 
 interface WindowCardProps {
@@ -44,6 +45,7 @@ function WindowDates({announcement}: WindowCardProps) {
 }
 
 export function WindowCard({announcement}: WindowCardProps) {
+  const isLargeText = useIsLargeText();
   const now = useCurrentMinute();
   const {caption, headline} = describeWindow(announcement, now);
   const progress = getWindowProgress(announcement, now);
@@ -58,7 +60,7 @@ export function WindowCard({announcement}: WindowCardProps) {
             {headline}
           </AppText>
         </View>
-        {progress !== null && (
+        {progress !== null && !isLargeText && (
           <Icon name="calendar-clock" size={42} color="accent" />
         )}
       </View>

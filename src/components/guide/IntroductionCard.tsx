@@ -5,10 +5,12 @@ import {AppText} from '../ui/AppText';
 import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
 import {Icon} from '../ui/Icon';
+import {useIsLargeText} from '../ui/LargeTextContext';
 
 export function IntroductionCard() {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   return (
     <Card variant="featured">
       <AppText role="heading" variant="section" tone="on-featured">
@@ -17,19 +19,19 @@ export function IntroductionCard() {
       <AppText variant="caption" tone="on-featured-muted">
         {t('guide.introduction.description')}
       </AppText>
-      <View className="mt-3.5 flex-row items-end">
+      <View className="mt-3.5 flex-row items-end justify-between">
         <Button
           variant="accent"
           label={t('guide.introduction.openProcess')}
           trailingIcon="arrow-right"
           onPress={() => navigation.navigate('Process')}
-          className="shrink"
+          className={isLargeText ? 'flex-1' : 'shrink'}
         />
-        {/* If the icon does not fit beside the button, it wraps below the spacer and is hidden. */}
-        <View className="h-14 flex-1 flex-row flex-wrap justify-end overflow-hidden opacity-40">
-          <View className="h-14 w-px" />
-          <Icon name="clipboard-check-outline" size={56} color="accent" />
-        </View>
+        {!isLargeText && (
+          <View className="opacity-40">
+            <Icon name="clipboard-check-outline" size={56} color="accent" />
+          </View>
+        )}
       </View>
     </Card>
   );

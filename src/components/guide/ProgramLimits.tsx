@@ -9,6 +9,7 @@ import type {
 import {formatExactKrw} from '../../utils/formatNumber';
 import {AppText} from '../ui/AppText';
 import {Divider} from '../ui/Divider';
+import {useIsLargeText} from '../ui/LargeTextContext';
 
 interface IncomeRowProps {
   label: string;
@@ -36,8 +37,11 @@ function IncomeRow({label, limit, tableName}: IncomeRowProps) {
 }
 
 function AssetRow({label, value}: {label: string; value: string}) {
+  const layoutClasses = useIsLargeText()
+    ? 'flex-col flex-nowrap'
+    : 'flex-row flex-wrap';
   return (
-    <View accessible className="flex-row flex-wrap justify-between gap-x-3">
+    <View accessible className={`justify-between gap-x-3 ${layoutClasses}`}>
       <AppText tone="muted">{label}</AppText>
       <AppText variant="bodyStrong" tone="heading" className="shrink">
         {value}

@@ -4,9 +4,11 @@ import {SUPPLY_TYPES} from '../../constants/supplyTypes';
 import {useLanguage} from '../../hooks/useLanguage';
 import type {FollowedSelection} from '../../types/prefs.types';
 import {getRegionName, REGIONS} from '../../utils/regions';
-import {NotificationContent} from '../alerts/NotificationContent';
 import {AppText} from '../ui/AppText';
 import {Card} from '../ui/Card';
+import {useIsLargeText} from '../ui/LargeTextContext';
+import {Logo} from '../ui/Logo';
+import {RowText} from '../ui/RowText';
 
 /** Shows what a push for the user's first picks, and a reminder, look like. */
 export function ExampleNotifications({
@@ -15,6 +17,7 @@ export function ExampleNotifications({
   selection: FollowedSelection;
 }) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const [regionCode = REGIONS[0].code] = selection.regions;
   const [supplyType = SUPPLY_TYPES[0]] = selection.supplyTypes;
   const examples = [
@@ -36,8 +39,11 @@ export function ExampleNotifications({
         {t('onboarding.examples.label')}
       </AppText>
       {examples.map(({title, body}) => (
-        <View key={title} className="rounded-card bg-surface p-3.5">
-          <NotificationContent title={title} body={body} />
+        <View
+          key={title}
+          className="flex-row gap-3 rounded-card bg-surface p-3.5">
+          {!isLargeText && <Logo size={40} />}
+          <RowText title={title} description={body} />
         </View>
       ))}
     </Card>

@@ -7,6 +7,7 @@ import {DisclaimerCard} from '../settings/NoteCard';
 import {QuietHoursRow} from '../settings/QuietHoursRow';
 import {AppText} from '../ui/AppText';
 import {Card} from '../ui/Card';
+import {useIsLargeText} from '../ui/LargeTextContext';
 import {Logo} from '../ui/Logo';
 import {ExampleNotifications} from './ExampleNotifications';
 
@@ -18,9 +19,10 @@ interface StepContentProps {
 
 function StepHeading({step}: {step: OnboardingStep}) {
   const {t} = useTranslation();
+  const titleVariant = useIsLargeText() ? 'section' : 'title';
   return (
     <View className="gap-2 py-3">
-      <AppText role="heading" variant="title" tone="heading">
+      <AppText role="heading" variant={titleVariant} tone="heading">
         {t(`onboarding.${step}.title`)}
       </AppText>
       <AppText tone="muted">{t(`onboarding.${step}.description`)}</AppText>
@@ -29,10 +31,11 @@ function StepHeading({step}: {step: OnboardingStep}) {
 }
 
 function WelcomeContent() {
+  const logoSize = useIsLargeText() ? 64 : 104;
   return (
     <>
       <View className="grow justify-center gap-4 pt-3">
-        <Logo size={104} />
+        <Logo size={logoSize} />
         <StepHeading step="welcome" />
       </View>
       <DisclaimerCard />

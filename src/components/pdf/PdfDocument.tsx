@@ -29,15 +29,15 @@ function PageIndicator({pageNumber, pageCount}: PageIndicatorProps) {
       accessible
       role="status"
       aria-label={t('pdf.pageLabel', {pageNumber, pageCount})}
-      className="absolute bottom-4 left-5 min-h-10 justify-center rounded-full bg-primary px-4 py-1">
+      className="flex-1">
       <AppText
         variant="label"
-        tone="on-primary">{`${pageNumber} / ${pageCount}`}</AppText>
+        tone="heading">{`${pageNumber} / ${pageCount}`}</AppText>
     </View>
   );
 }
 
-/** The pages, under a page indicator and zoom buttons for users who cannot pinch. */
+/** The pages, with a page indicator and zoom buttons for users who cannot pinch. */
 export function PdfDocument(props: PdfDocumentProps) {
   const {t} = useTranslation();
   const {PdfRenderer} = useAdapters();
@@ -46,34 +46,33 @@ export function PdfDocument(props: PdfDocumentProps) {
   const [zoom, setZoom] = useState(MIN_PDF_ZOOM);
 
   return (
-    <View className="flex-1 bg-surface-muted">
-      <PdfRenderer
-        {...props}
-        zoom={zoom}
-        onLoad={setPageCount}
-        onPageChange={setPageNumber}
-      />
+    <View className="flex-1">
+      <View className="flex-1 bg-surface-muted">
+        <PdfRenderer
+          {...props}
+          zoom={zoom}
+          onLoad={setPageCount}
+          onPageChange={setPageNumber}
+        />
+      </View>
       {pageCount !== null && (
-        <>
+        <View className="flex-row items-center border-t border-border bg-background pl-5 pr-2">
           <PageIndicator
             pageNumber={Math.min(pageNumber, pageCount)}
             pageCount={pageCount}
           />
-          <View className="absolute bottom-4 right-5 flex-row gap-2">
-            <IconButton
-              variant="primary"
-              icon="minus"
-              label={t('pdf.zoomOut')}
-              onPress={() => setZoom(Math.max(zoom - ZOOM_STEP, MIN_PDF_ZOOM))}
-            />
-            <IconButton
-              variant="primary"
-              icon="plus"
-              label={t('pdf.zoomIn')}
-              onPress={() => setZoom(Math.min(zoom + ZOOM_STEP, MAX_PDF_ZOOM))}
-            />
-          </View>
-        </>
+
+          <IconButton
+            icon="magnify-minus-outline"
+            label={t('pdf.zoomOut')}
+            onPress={() => setZoom(Math.max(zoom - ZOOM_STEP, MIN_PDF_ZOOM))}
+          />
+          <IconButton
+            icon="magnify-plus-outline"
+            label={t('pdf.zoomIn')}
+            onPress={() => setZoom(Math.min(zoom + ZOOM_STEP, MAX_PDF_ZOOM))}
+          />
+        </View>
       )}
     </View>
   );

@@ -63,13 +63,13 @@ export function PdfFailureState({
         icon={FAILURE_ICONS[failure]}
         title={t(`pdf.failures.${failure}.title`)}
         description={t(`pdf.failures.${failure}.description`)}
-        action={action}
-      />
-      {action === retryAction && (
-        <View className="-mt-10 items-center">
-          <TextLink {...browserAction} />
-        </View>
-      )}
+        action={action}>
+        {action === retryAction && (
+          <View className="mt-4 max-w-full">
+            <TextLink {...browserAction} />
+          </View>
+        )}
+      </StateMessage>
     </ScreenScrollView>
   );
 }

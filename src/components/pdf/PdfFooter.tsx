@@ -9,6 +9,7 @@ import {AppText} from '../ui/AppText';
 import {Button} from '../ui/Button';
 import {Icon} from '../ui/Icon';
 import {IconButton} from '../ui/IconButton';
+import {useIsLargeText} from '../ui/LargeTextContext';
 
 interface PdfFooterProps {
   announcement: Announcement;
@@ -18,10 +19,11 @@ interface PdfFooterProps {
 
 function SavedIndicator() {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <View className="min-h-[54px] flex-1 flex-row items-center justify-center gap-2 rounded-full bg-success-fill px-4 py-2">
-      <Icon name="check-circle" size={20} color="success" />
-      <AppText variant="label" tone="success" className="shrink">
+      {!isLargeText && <Icon name="check-circle" size={20} color="success" />}
+      <AppText variant="label" tone="success" className="shrink text-center">
         {t('pdf.saved')}
       </AppText>
     </View>

@@ -4,10 +4,12 @@ import type {
   AnnouncementDetail,
   SupplyUnit,
 } from '../../types/announcement.types';
+import {formatUnitType} from '../../utils/detail/supplyTable';
 import {formatArea, formatKrw} from '../../utils/formatNumber';
 import {findComparisonUnit} from '../../utils/prices/nearbyPrices';
 import {AppText} from '../ui/AppText';
 import {Card} from '../ui/Card';
+import {useIsLargeText} from '../ui/LargeTextContext';
 
 interface ComparisonCardProps {
   title: string;
@@ -20,6 +22,7 @@ interface ComparisonCardProps {
 function UnitTerms({unit}: {unit: SupplyUnit}) {
   const {t} = useTranslation();
   const {complexName, unitType, category, exclusiveAreaM2} = unit;
+  const isLargeText = useIsLargeText();
   const suffix = unit.isMinimumAmount ? '~' : '';
   const amounts = AMOUNT_FIELDS.flatMap(field =>
     unit[field] === null
@@ -29,13 +32,17 @@ function UnitTerms({unit}: {unit: SupplyUnit}) {
         }),
   );
   const area = exclusiveAreaM2 === null ? null : formatArea(exclusiveAreaM2);
-  const description = [complexName, unitType, category, area]
+  const unitDescription = [unitType && formatUnitType(unitType), category, area]
     .filter(Boolean)
     .join(' · ');
+  const description = [complexName, unitDescription].filter(Boolean).join('\n');
   return (
     <>
-      <AppText variant="section" tone="on-featured">
-        {amounts.join(' · ') || t('announcements.seeAnnouncement')}
+      <AppText
+        variant={amounts.length > 0 && !isLargeText ? 'section' : 'cardTitle'}
+        tone="on-featured">
+        {amounts.join(isLargeText ? '\n' : ' · ') ||
+          t('detail.supply.noAmounts')}
       </AppText>
       {description !== '' && (
         <AppText variant="caption" tone="on-featured-muted">
@@ -59,7 +66,7 @@ export function ComparisonCard({
   );
   return (
     <Card accessible variant="featured" className="gap-0.5">
-      <AppText variant="caption" tone="on-featured-muted" numberOfLines={2}>
+      <AppText variant="caption" tone="on-featured-muted" numberOfLines={1}>
         {t('prices.comparison.caption')} · {title}
       </AppText>
       {unit ? (

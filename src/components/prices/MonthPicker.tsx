@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useToday} from '../../hooks/useClock';
 import {formatDate} from '../../utils/formatDate';
 import {listPriceMonths} from '../../utils/prices/priceMonths';
 import {Chip} from '../ui/Chip';
+import {ChipGrid} from '../ui/ChipGrid';
 import {Sheet} from '../ui/Sheet';
 
 interface MonthGridProps {
@@ -18,19 +18,18 @@ interface MonthPickerProps extends MonthGridProps {
 
 function MonthGrid({selectedMonth, onChange}: MonthGridProps) {
   return (
-    <View className="-m-1 flex-row flex-wrap">
+    <ChipGrid maxColumnCount={3} labelWidth={79}>
       {listPriceMonths(useToday()).map(month => (
-        <View key={month} className="min-w-[33.3%] max-w-full grow p-1">
-          <Chip
-            isCompact
-            role="radio"
-            label={formatDate(month, 'yearMonth')}
-            isSelected={month === selectedMonth}
-            onPress={() => onChange(month)}
-          />
-        </View>
+        <Chip
+          key={month}
+          isCompact
+          role="radio"
+          label={formatDate(month, 'yearMonth')}
+          isSelected={month === selectedMonth}
+          onPress={() => onChange(month)}
+        />
       ))}
-    </View>
+    </ChipGrid>
   );
 }
 

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Text, View} from 'react-native';
 import Svg, {Circle, Line} from 'react-native-svg';
 import {useColors} from '../../hooks/useColors';
 import type {MonthlyMedian} from '../../types/price.types';
@@ -13,12 +13,10 @@ import {
   type ChartLayout,
   layoutPriceChart,
 } from '../../utils/prices/layoutPriceChart';
-import {AppText} from '../ui/AppText';
+import {useIsLargeText} from '../ui/LargeTextContext';
 
 // Each label is centered under three months and names the middle one.
 const MONTHS_PER_LABEL = 3;
-// Four month labels and a four-digit price label must fit a 320 px screen.
-const MAX_LABEL_SCALE = 1.6;
 
 interface PriceChartProps {
   /** Oldest first. At least one has a value. */
@@ -36,14 +34,15 @@ function describeMedians(medians: MonthlyMedian[]): string {
     .join(', ');
 }
 
+/** The size is limited: four month labels and a four-digit price must fit a 320 px screen. */
 function AxisLabel({text}: {text: string}) {
+  const sizeClass = useIsLargeText() ? 'text-[18px]' : 'text-[13px]';
   return (
-    <AppText
-      variant="caption"
-      tone="muted"
-      maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+    <Text
+      allowFontScaling={false}
+      className={`font-regular text-muted ${sizeClass}`}>
       {text}
-    </AppText>
+    </Text>
   );
 }
 
@@ -96,7 +95,7 @@ function Plot({
   );
 }
 
-/** The axis labels are outside the SVG, so that they follow the system's font scale. */
+/** The axis labels are outside the SVG, so that the plot adapts to their size. */
 export function PriceChart({medians, selectedMonth}: PriceChartProps) {
   const {t} = useTranslation();
   const layout = layoutPriceChart(medians);

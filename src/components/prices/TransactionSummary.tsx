@@ -4,10 +4,7 @@ import type {Transaction} from '../../types/price.types';
 import {formatKrw} from '../../utils/formatNumber';
 import {formatAreaAndFloor} from '../../utils/prices/formatTransaction';
 import {AppText} from '../ui/AppText';
-import {Badge} from '../ui/Badge';
-
-// With enlarged text, the trailing value wraps to its own line.
-const LINE_CLASSES = 'flex-row flex-wrap items-start gap-x-1.5';
+import {useIsLargeText} from '../ui/LargeTextContext';
 
 interface TransactionSummaryProps {
   transaction: Transaction;
@@ -23,10 +20,14 @@ export function TransactionSummary({
   amountCaption,
 }: TransactionSummaryProps) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
+  const areaAndFloor = formatAreaAndFloor(transaction);
+  const captions = isLargeText ? areaAndFloor.split(' · ') : [areaAndFloor];
+  const lineClasses = isLargeText ? 'flex-col gap-x-0' : 'flex-row gap-x-3';
   return (
     <View className="gap-0.5 py-3">
-      <View className={LINE_CLASSES}>
-        <View className="min-w-[50%] flex-1 flex-row flex-wrap items-center gap-x-1.5 pr-2">
+      <View className={lineClasses}>
+        <View className="shrink grow flex-row flex-wrap items-center gap-x-1.5">
           <AppText variant="bodyStrong" tone="heading" className="shrink">
             {title}
           </AppText>
@@ -35,24 +36,38 @@ export function TransactionSummary({
               {titleCaption}
             </AppText>
           )}
+        </View>
+        <View>
+          <AppText variant="bodyStrong" tone="heading">
+            {formatKrw(transaction.amountKrw)}
+          </AppText>
+        </View>
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-1.5">
+        {captions.map(caption => (
+          <AppText
+            key={caption}
+            variant="caption"
+            tone="muted"
+            className="shrink">
+            {caption}
+          </AppText>
+        ))}
+        <View className="max-w-full flex-row flex-wrap gap-x-1.5">
           {transaction.isRenewal && (
-            <Badge tone="info" label={t('prices.renewal')} />
+            <AppText variant="captionStrong" tone="info">
+              {t('prices.renewal')}
+            </AppText>
           )}
           {transaction.isDirectDeal && (
-            <Badge tone="warning" label={t('prices.directDeal')} />
+            <AppText variant="captionStrong" tone="warning">
+              {t('prices.directDeal')}
+            </AppText>
           )}
+          <AppText variant="caption" tone="muted">
+            {amountCaption}
+          </AppText>
         </View>
-        <AppText variant="bodyStrong" tone="heading">
-          {formatKrw(transaction.amountKrw)}
-        </AppText>
-      </View>
-      <View className={LINE_CLASSES}>
-        <AppText variant="caption" tone="muted" className="shrink grow">
-          {formatAreaAndFloor(transaction)}
-        </AppText>
-        <AppText variant="caption" tone="muted">
-          {amountCaption}
-        </AppText>
       </View>
     </View>
   );

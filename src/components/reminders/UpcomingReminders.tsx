@@ -31,6 +31,14 @@ function ReminderRow({reminder}: {reminder: Reminder}) {
       }
       className="flex-row items-center gap-2 py-3.5 active:opacity-60">
       <View className="flex-1 gap-0.5">
+        <AppText variant="bodyStrong" tone="heading">
+          {t(`reminders.events.${event.kind}`, {
+            when: formatDay(event.date, today, event.time),
+          })}
+        </AppText>
+        <AppText variant="caption" tone="muted">
+          {announcement.title}
+        </AppText>
         <AppText variant="captionStrong" tone="info">
           {t('reminders.triggerTime', {
             date: formatDay(
@@ -39,14 +47,6 @@ function ReminderRow({reminder}: {reminder: Reminder}) {
               toKoreanTime(triggerAt),
             ),
           })}
-        </AppText>
-        <AppText variant="bodyStrong" tone="heading">
-          {t(`reminders.events.${event.kind}`, {
-            when: formatDay(event.date, today, event.time),
-          })}
-        </AppText>
-        <AppText variant="caption" tone="muted" numberOfLines={2}>
-          {announcement.title}
         </AppText>
       </View>
       <Icon name="chevron-right" color="muted" />

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {AppText} from '../ui/AppText';
 import {Card} from '../ui/Card';
 import {Icon, type IconName} from '../ui/Icon';
+import {useIsLargeText} from '../ui/LargeTextContext';
 
 interface NoteCardProps {
   icon: IconName;
@@ -11,9 +12,10 @@ interface NoteCardProps {
 }
 
 export function NoteCard({icon, title, description}: NoteCardProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Card className="flex-row gap-3">
-      <Icon name={icon} color="warning" />
+      {!isLargeText && <Icon name={icon} color="warning" />}
       <View className="flex-1 gap-1">
         <AppText variant="bodyStrong" tone="heading">
           {title}

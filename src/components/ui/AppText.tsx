@@ -1,4 +1,5 @@
 import {Text, type TextProps} from 'react-native';
+import {useIsLargeText} from './LargeTextContext';
 
 const VARIANT_CLASSES = {
   title: 'font-strong text-2xl',
@@ -10,6 +11,14 @@ const VARIANT_CLASSES = {
   caption: 'font-regular text-sm',
   captionStrong: 'font-strong text-sm',
   badge: 'font-strong text-xs',
+};
+
+// As in the system's text styles, headings grow less than body text, so that words still fit.
+const LARGE_TEXT_VARIANT_CLASSES = {
+  ...VARIANT_CLASSES,
+  title: 'font-strong text-xl',
+  section: 'font-strong text-lg',
+  cardTitle: 'font-strong text-base',
 };
 
 const TONE_CLASSES = {
@@ -40,10 +49,13 @@ export function AppText({
   className = '',
   ...textProps
 }: AppTextProps) {
+  const variantClasses = useIsLargeText()
+    ? LARGE_TEXT_VARIANT_CLASSES
+    : VARIANT_CLASSES;
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
-      className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+      className={`${variantClasses[variant]} ${TONE_CLASSES[tone]} ${className}`}
       {...textProps}
     />
   );

@@ -27,7 +27,7 @@ export function Chip({
 }: ChipProps) {
   const tone = isSelected ? 'on-primary' : 'body';
   const backgroundClass = isSelected ? 'bg-primary' : 'bg-surface-muted';
-  const paddingClass = isCompact ? 'px-2' : 'px-4';
+  const paddingClass = isCompact ? 'px-1' : 'px-4';
   return (
     <Pressable
       role={role}

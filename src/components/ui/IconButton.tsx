@@ -1,6 +1,7 @@
 import {Pressable, View} from 'react-native';
 import type {ColorToken} from '../../hooks/useColors';
 import {Icon, type IconName} from './Icon';
+import {useIsLargeText} from './LargeTextContext';
 
 const VARIANT_CLASSES = {
   plain: 'h-12 w-12',
@@ -27,6 +28,7 @@ export function IconButton({
   color = variant === 'primary' ? 'on-primary' : 'heading',
   hasDot = false,
 }: IconButtonProps) {
+  const iconSize = useIsLargeText() ? 28 : 22;
   return (
     <Pressable
       role="button"
@@ -34,7 +36,7 @@ export function IconButton({
       hitSlop={4}
       onPress={() => onPress()}
       className={`items-center justify-center rounded-full active:opacity-60 ${VARIANT_CLASSES[variant]}`}>
-      <Icon name={icon} color={color} />
+      <Icon name={icon} size={iconSize} color={color} />
       {hasDot && (
         <View className="absolute right-0 top-0 h-3.5 w-3.5 rounded-full border-2 border-background bg-indicator" />
       )}

@@ -2,7 +2,7 @@ import {createContext, type ReactNode, useContext} from 'react';
 
 const MIN_LARGE_FONT_SCALE = 1.5;
 
-const LargeTextContext = createContext(false);
+const FontScaleContext = createContext(1);
 
 interface LargeTextProviderProps {
   fontScale: number;
@@ -13,14 +13,14 @@ export function LargeTextProvider({
   fontScale,
   children,
 }: LargeTextProviderProps) {
-  return (
-    <LargeTextContext value={fontScale >= MIN_LARGE_FONT_SCALE}>
-      {children}
-    </LargeTextContext>
-  );
+  return <FontScaleContext value={fontScale}>{children}</FontScaleContext>;
+}
+
+export function useFontScale(): number {
+  return useContext(FontScaleContext);
 }
 
 /** With large text, components omit decoration and stack their columns. */
 export function useIsLargeText(): boolean {
-  return useContext(LargeTextContext);
+  return useFontScale() >= MIN_LARGE_FONT_SCALE;
 }

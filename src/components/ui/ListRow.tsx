@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {type AccessibilityProps, Pressable, View} from 'react-native';
 import {Icon, type IconName} from './Icon';
+import {useIsLargeText} from './LargeTextContext';
 import {RowText} from './RowText';
 
 export interface ListRowProps extends AccessibilityProps {
@@ -22,9 +23,10 @@ export function ListRow({
   trailing = onPress && <Icon name="chevron-right" color="muted" />,
   ...accessibilityProps
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && (
+      {icon && !isLargeText && (
         <View className="h-11 w-11 items-center justify-center rounded-full bg-surface-muted">
           <Icon name={icon} />
         </View>

@@ -2,6 +2,7 @@ import {Pressable, View} from 'react-native';
 import {AppText} from './AppText';
 import {FILL_CLASSES, type FillTone} from './Badge';
 import {Icon, type IconName} from './Icon';
+import {useIsLargeText} from './LargeTextContext';
 
 interface NoticeBarProps {
   message: string;
@@ -16,10 +17,11 @@ export function NoticeBar({
   tone = 'warning',
   onPress,
 }: NoticeBarProps) {
+  const isLargeText = useIsLargeText();
   const classes = `min-h-12 flex-row items-center gap-2 rounded-md px-3.5 py-2.5 ${FILL_CLASSES[tone]}`;
   const content = (
     <>
-      {icon && <Icon name={icon} size={20} color={tone} />}
+      {icon && !isLargeText && <Icon name={icon} size={20} color={tone} />}
       <AppText variant="captionStrong" tone={tone} className="flex-1">
         {message}
       </AppText>

@@ -1,14 +1,13 @@
-import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useLanguage} from '../../hooks/useLanguage';
 import {getShortRegionName, sortRegionsByName} from '../../utils/regions';
 import {Chip} from './Chip';
+import {ChipGrid} from './ChipGrid';
 
-// Minimum widths, so that a cell grows and wraps when the text is enlarged.
-const CELL_WIDTH_CLASSES = {
-  ko: 'min-w-[25%]',
-  en: 'min-w-[50%] min-[380px]:min-w-[33%]',
+// The longest names are 남양주 and Dongducheon.
+const GRID_PROPS = {
+  ko: {maxColumnCount: 4, labelWidth: 37},
+  en: {maxColumnCount: 3, labelWidth: 92},
 };
 
 interface RegionGridProps {
@@ -16,15 +15,6 @@ interface RegionGridProps {
   onPressRegion: (code: string) => void;
   /** Makes the grid multi-select and adds an "All" chip, selected while `selectedCodes` is empty. */
   onPressAll?: () => void;
-}
-
-function GridCell({children}: PropsWithChildren) {
-  return (
-    <View
-      className={`max-w-full grow p-1 ${CELL_WIDTH_CLASSES[useLanguage()]}`}>
-      {children}
-    </View>
-  );
 }
 
 export function RegionGrid({
@@ -35,28 +25,25 @@ export function RegionGrid({
   const {t} = useTranslation();
   const language = useLanguage();
   return (
-    <View className="-m-1 flex-row flex-wrap">
+    <ChipGrid {...GRID_PROPS[language]}>
       {onPressAll && (
-        <GridCell>
-          <Chip
-            isCompact
-            label={t('common.all')}
-            isSelected={selectedCodes.length === 0}
-            onPress={onPressAll}
-          />
-        </GridCell>
+        <Chip
+          isCompact
+          label={t('common.all')}
+          isSelected={selectedCodes.length === 0}
+          onPress={onPressAll}
+        />
       )}
       {sortRegionsByName(language).map(({code}) => (
-        <GridCell key={code}>
-          <Chip
-            isCompact
-            role={onPressAll ? 'checkbox' : 'radio'}
-            label={getShortRegionName(code, language)}
-            isSelected={selectedCodes.includes(code)}
-            onPress={() => onPressRegion(code)}
-          />
-        </GridCell>
+        <Chip
+          key={code}
+          isCompact
+          role={onPressAll ? 'checkbox' : 'radio'}
+          label={getShortRegionName(code, language)}
+          isSelected={selectedCodes.includes(code)}
+          onPress={() => onPressRegion(code)}
+        />
       ))}
-    </View>
+    </ChipGrid>
   );
 }

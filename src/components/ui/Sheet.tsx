@@ -90,7 +90,7 @@ export function Sheet({
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             className="absolute bottom-0 left-0 right-0 bg-surface"
             style={{paddingBottom: insets.bottom}}>
-            <View className="flex-row flex-wrap gap-2 px-5 pb-4 pt-2">
+            <View className="flex-row flex-wrap gap-2 border-t border-border px-5 py-3">
               {footer}
             </View>
           </View>

@@ -16,8 +16,8 @@ export const alerts: Translation<typeof korean> = {
   },
   banner: {
     label: 'New announcement alert',
-    showOthers: 'See {{count}} more new announcements',
-    showOthers_one: 'See 1 more new announcement',
+    sender: 'Jipkkachi',
+    showOthers: 'See {{count}} more',
   },
   invalidNotification:
     'That notification could not be opened. Look for it in this list.',

@@ -47,10 +47,11 @@ export const announcements: Translation<typeof korean> = {
     statuses: {
       all: 'All',
       open: 'Open',
-      upcoming: 'Upcoming',
+      upcoming: 'Soon',
       closed: 'Closed',
     },
     reset: 'Reset',
+    showCount: 'Show {{count}}',
     showResults: 'Show {{count}} results',
     showResults_one: 'Show 1 result',
   },

@@ -25,7 +25,7 @@ export const guide: Translation<typeof korean> = {
   call: 'Call {{phoneNumber}}',
   callFailed: 'This device cannot make calls',
   disclaimer:
-    'General guidance as of {{date}}. Where it differs, the announcement prevails.',
+    'General guidance as of {{date}}. The announcement takes precedence.',
   glossary: {
     title: 'Glossary',
     description: 'Terms used in announcements',
@@ -44,7 +44,7 @@ export const guide: Translation<typeof korean> = {
     increaseSize: 'Increase household size',
     childCount: 'Qualifying children',
     childCounts: {none: 'None', one: 'One', twoOrMore: 'Two or more'},
-    disclaimer: 'For reference only. The announcement prevails.',
+    disclaimer: 'For reference only. Always check the announcement.',
     income: 'Monthly income before tax',
     dualIncome: 'With two incomes',
     incomeBasis: '{{tableName}} × {{percent}}%',
@@ -57,7 +57,8 @@ export const guide: Translation<typeof korean> = {
     applicableSizes: 'Choose {{min}} to {{max}} people to see these limits.',
     noPrograms: {
       title: 'This type has no standard limits',
-      description: '{{supplyType}}: check the announcement for who can apply.',
+      description:
+        'For “{{supplyType}}”, check the announcement to see who can apply.',
     },
     sources: 'Dates and sources',
     effectiveFrom: 'For announcements from {{date}}',

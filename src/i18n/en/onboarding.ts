@@ -23,7 +23,7 @@ export const onboarding: Translation<typeof korean> = {
     nextWithCount: '{{count}} selected · Next',
   },
   permission: {
-    title: 'Get an alert as soon as one is posted',
+    title: 'Never miss a new announcement',
     description: 'Many stay open for only three days.',
     allow: 'Turn on alerts',
   },

@@ -9,8 +9,8 @@ export const pdf: Translation<typeof korean> = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   pageLabel: 'Page {{pageNumber}} of {{pageCount}}',
-  newVersion: 'This PDF has changed. Get the new version',
-  withdrawn: 'This saved PDF is no longer posted. Check the official site',
+  newVersion: 'This PDF has changed – get the new version',
+  withdrawn: 'This saved PDF is no longer posted – check the official site',
   openInBrowser: 'Open in browser',
   openOfficialSite: 'Open official site',
   failures: {
@@ -46,7 +46,7 @@ export const pdf: Translation<typeof korean> = {
     summary_one: '1 file · {{size}}',
     question: 'Clear all downloaded PDFs?',
     consequence:
-      'You will need a connection to read them again. Bookmarks and document ticks are kept.',
+      'You will need a connection to read them again. Bookmarks and checklists are kept.',
     confirm: 'Clear PDFs',
     done: 'Downloaded PDFs cleared',
     failed: 'Could not clear the PDFs. Try again.',

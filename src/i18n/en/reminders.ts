@@ -3,10 +3,10 @@ import type {Translation} from '../translation.types';
 
 export const reminders: Translation<typeof korean> = {
   title: 'Deadline reminders',
-  description: 'Opening, deadline and result dates of bookmarks',
+  description: 'Key dates of your bookmarks',
   needsPermission: 'Allow notifications to get reminders',
   upcoming: 'Upcoming reminders',
-  inactive: 'Reminders are off. Turn them on',
+  inactive: 'Reminders are off – turn them on',
   schedulingFailed: 'Could not schedule reminders',
   triggerTime: 'Reminder on {{date}}',
   events: {

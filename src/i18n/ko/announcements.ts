@@ -37,6 +37,7 @@ export const announcements = {
     followedRegions: '내 관심 지역',
     statuses: {all: '전체', open: '접수중', upcoming: '예정', closed: '마감'},
     reset: '초기화',
+    showCount: '{{count}}건 보기',
     showResults: '공고 {{count}}건 보기',
   },
   noMatches: {

@@ -9,8 +9,8 @@ export const news = {
   loadFailed: '뉴스를 불러오지 못했어요',
   noNews: {
     title: '아직 뉴스가 없어요',
-    description: '주택 정책과 청약 소식이 나오면 여기에 모아 드려요.',
-    refresh: '새로 고침',
+    description: '주택 정책과 청약 소식이 나오면 여기에 모아드려요.',
+    refresh: '새로고침',
   },
   noTaggedNews: {
     title: '최근 {{tag}} 소식이 없어요',
@@ -19,7 +19,7 @@ export const news = {
   },
   article: {
     source: '출처: {{source}}',
-    excerptNotice: '원문의 일부예요. 전체 내용은 원문에서 확인하세요.',
+    excerptNotice: '기사의 일부예요. 전체는 원문에 있어요.',
     openOriginal: '원문 보기',
     notFound: '이 뉴스는 목록에서 내려갔어요',
     backToList: '뉴스 목록으로',

@@ -2,7 +2,7 @@ export const pdf = {
   title: '공고문',
   loading: '공고문을 불러오고 있어요',
   download: '다운로드',
-  saved: '오프라인 저장됨',
+  saved: '기기에 저장됨',
   zoomIn: '확대',
   zoomOut: '축소',
   pageLabel: '{{pageCount}}쪽 중 {{pageNumber}}쪽',
@@ -16,7 +16,7 @@ export const pdf = {
       description: '첨부 파일은 공식 사이트에서 확인할 수 있어요.',
     },
     offline: {
-      title: '오프라인용으로 저장하지 않은 PDF예요',
+      title: '다운로드하지 않은 공고문이에요',
       description:
         '인터넷에 연결되면 바로 열어드릴게요. 다운로드해 두면 언제든 볼 수 있어요.',
     },

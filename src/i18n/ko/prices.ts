@@ -8,11 +8,11 @@ export const prices = {
   basementFloor: '지하\u00a0{{floor}}층',
   renewal: '갱신',
   directDeal: '직거래',
-  provisional: '아직 신고 기간이라 거래가 더 늘어날 수 있어요.',
+  provisional: '신고 기간이라 거래가 더 늘 수 있어요.',
   source: '국토교통부 아파트 실거래가 · {{date}} 기준',
   publicRentalNote: '전세 거래에는 공공임대 계약도 포함돼 있어요.',
   unavailable: {
-    title: '시세를 불러올 수 없어요',
+    title: '시세를 불러오지 못했어요',
     description: '잠시 후 다시 시도해 주세요.',
     offline: '시세는 인터넷에 연결돼 있을 때 볼 수 있어요.',
   },
@@ -23,7 +23,7 @@ export const prices = {
   },
   monthPicker: {button: '계약 월: {{selection}}', title: '계약 월 선택'},
   noTransactions: {
-    title: '이 달에 신고된 거래가 없어요',
+    title: '선택한 달에 신고된 거래가 없어요',
     description: '다른 달이나 가까운 지역을 살펴보세요.',
     action: '다른 달 보기',
   },
@@ -55,6 +55,6 @@ export const prices = {
     pricePerM2: 'm²당 {{amount}}',
     badgeNote: '갱신 계약과 중개사 없이 한 직거래는 시세와 다를 수 있어요.',
     otherComplexes: '다른 단지 보기',
-    noHistory: '최근 12개월에 신고된 거래가 없어요',
+    noHistory: '최근 12개월간 신고된 거래가 없어요',
   },
 };

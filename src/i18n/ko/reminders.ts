@@ -1,7 +1,7 @@
 export const reminders = {
   title: '일정 알림',
-  description: '저장한 공고의 접수 시작, 마감, 발표일',
-  needsPermission: '기기에서 알림을 허용해야 받을 수 있어요',
+  description: '저장한 공고의 접수·마감·발표일',
+  needsPermission: '알림을 허용하면 받을 수 있어요',
   upcoming: '다가오는 일정 알림',
   inactive: '일정 알림이 꺼져 있어요 – 알림 켜기',
   schedulingFailed: '일정 알림을 예약하지 못했어요',

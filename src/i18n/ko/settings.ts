@@ -8,13 +8,13 @@ export const settings = {
   namesAndOthers: '{{names}} 외 {{count}}',
   quietHours: {
     title: '밤에는 조용히',
-    description: '22:00–08:00 알림은 아침 8시에',
+    description: '밤 10시 이후 알림은 아침\u00a08시에',
   },
   matchCount: '최근 {{dayCount}}일간 공고 {{count}}건',
   notices: {
-    blocked: '알림이 차단됨 – 시스템 설정 열기',
+    blocked: '알림이 차단돼 있어요 – 시스템 설정 열기',
     tokenUnavailable: '알림을 켜지 못했어요 – 다시 시도',
-    unsynced: '바꾼 알림 설정이 아직 서버에 전달되지 않았어요 – 다시 시도',
+    unsynced: '알림 설정이 아직 적용되지 않았어요 – 다시 시도',
   },
   blockedToast: {
     message: '시스템 설정에서 알림을 허용해 주세요.',
@@ -41,7 +41,7 @@ export const settings = {
   disclaimer: {
     title: '공공기관의 공식 앱이 아니에요',
     description:
-      '집까치는 어떤 공공기관과도 관계없이 공개된 공고를 모아 보여드려요. 신청과 최종 확인은 공식 사이트에서 해 주세요.',
+      '집까치는 공공기관과 관계가 없어요. 공개된 공고를 모아 보여드리니, 신청과 최종 확인은 공식 사이트에서 해 주세요.',
   },
   about: {
     title: '비공식 앱 안내 · 데이터 출처',

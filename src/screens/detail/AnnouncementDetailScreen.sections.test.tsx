@@ -68,6 +68,16 @@ describe('supply table', () => {
     expect(screen.queryByText('16A 대학생')).toBeNull();
   });
 
+  it('refers to the announcement if no row has an amount', async () => {
+    await launchDetail({
+      supplyUnits: [buildSupplyUnit({depositKrw: null, monthlyRentKrw: null})],
+    });
+
+    expect(
+      screen.getByText('See the announcement for the amounts'),
+    ).toBeOnTheScreen();
+  });
+
   it('reveals the complexes after the first five on request', async () => {
     await launchDetail({supplyUnits: COMPLEXES});
 
@@ -78,6 +88,25 @@ describe('supply table', () => {
 });
 
 describe('eligibility', () => {
+  it.each([
+    [200, true],
+    [201, false],
+  ])(
+    'starts a first category of %i characters with expanded=%s',
+    async (textLength, expanded) => {
+      await launchDetail({
+        eligibilityItems: [
+          buildEligibilityItem('청년', '가'.repeat(textLength), 0),
+          buildEligibilityItem('고령자', '만 65세 이상', 1),
+        ],
+      });
+
+      expect(
+        screen.getByRole('button', {name: '청년', expanded}),
+      ).toBeOnTheScreen();
+    },
+  );
+
   it('reveals the requirements of a category when it is pressed', async () => {
     await launchDetail({
       eligibilityItems: [

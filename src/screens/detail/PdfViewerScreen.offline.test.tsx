@@ -120,8 +120,8 @@ describe('when the app is killed during a download', () => {
     await downloadPdfFromDetail();
     updateAnnouncement({pdfVersion: 'v2'});
     pressButton('View PDF');
-    await screen.findByText(/Get the new version/);
-    await startInterruptedDownload(/Get the new version/);
+    await screen.findByText(/get the new version/);
+    await startInterruptedDownload(/get the new version/);
 
     await restartIntoViewer();
 
@@ -136,13 +136,13 @@ describe('when a correction replaces a saved file', () => {
     await downloadPdfFromDetail();
     updateAnnouncement({pdfVersion: 'v2'});
     pressButton('View PDF');
-    await screen.findByText(/Get the new version/);
+    await screen.findByText(/get the new version/);
   });
 
   it('saves the new version in place of the old one', async () => {
     servePdf({body: CORRECTED_BODY});
 
-    pressButton(/Get the new version/);
+    pressButton(/get the new version/);
 
     await screen.findByText(CORRECTED_BODY);
     expect(screen.getByText('Available offline')).toBeOnTheScreen();
@@ -152,7 +152,7 @@ describe('when a correction replaces a saved file', () => {
   it('keeps the old version if the download fails', async () => {
     servePdf({body: CORRECTED_BODY, failure: 'disconnect'});
 
-    pressButton(/Get the new version/);
+    pressButton(/get the new version/);
 
     await screen.findByText('Could not download the PDF');
     expect(await screen.findByText(PDF_BODY)).toBeOnTheScreen();

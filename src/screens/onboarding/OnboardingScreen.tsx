@@ -6,6 +6,7 @@ import {OnboardingHeader} from '../../components/onboarding/OnboardingHeader';
 import {StepContent} from '../../components/onboarding/StepContent';
 import {MatchCount} from '../../components/settings/MatchCount';
 import {Button} from '../../components/ui/Button';
+import {Divider} from '../../components/ui/Divider';
 import {Screen} from '../../components/ui/Screen';
 import {ScreenScrollView} from '../../components/ui/ScreenScrollView';
 import {
@@ -65,6 +66,7 @@ export function OnboardingScreen() {
           onChange={onboarding.updateDraft}
         />
       </ScreenScrollView>
+      <Divider />
       <View className="gap-2.5 px-5 pb-4 pt-2.5">
         {step !== 'welcome' && <MatchCount selection={draft} />}
         <Button

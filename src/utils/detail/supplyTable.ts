@@ -37,13 +37,16 @@ export function selectAmountFields(
   return hasAmount('salePriceKrw') ? [...fields, 'salePriceKrw'] : fields;
 }
 
-/** Complexes in `preferredRegions` come first. Otherwise the source's order is kept. */
+/** Complexes in `preferredRegions` come first. Those of one region are adjacent, in the source's order. */
 export function groupByComplex(
   units: readonly SupplyUnit[],
   preferredRegions: readonly string[],
 ): ComplexGroup[] {
+  const unitsByRegion = groupByKey(units, unit => `${unit.regionCode}`).flatMap(
+    ([, regionUnits]) => regionUnits,
+  );
   const groups = groupByKey(
-    units,
+    unitsByRegion,
     unit => `${unit.regionCode}:${unit.complexName}`,
   ).map(([key, groupUnits]) => {
     const {complexName, regionCode} = groupUnits[0];
@@ -57,11 +60,13 @@ export function groupByComplex(
   ];
 }
 
+/** Shortens a sale's type code to its usual name: "055.9700A" is "55A". */
+export function formatUnitType(unitType: string): string {
+  return unitType.replace(/^0?(\d{2,3})\.\d{4}/, '$1');
+}
+
 /** Returns null for an unknown amount. */
-export function formatUnitAmount(
-  unit: SupplyUnit,
-  field: AmountField,
-): string | null {
+function formatUnitAmount(unit: SupplyUnit, field: AmountField): string | null {
   const amountKrw = unit[field];
   if (!amountKrw) {
     return null;
@@ -99,9 +104,14 @@ function formatAreaRange(units: readonly SupplyUnit[]): string | null {
   return bounds.has(0) ? null : `${[...bounds].join('~')}m²`;
 }
 
+function formatCategories(units: readonly SupplyUnit[]): string {
+  return [...new Set(units.flatMap(unit => unit.category ?? []))].join(', ');
+}
+
 /**
- * "수원시 · 21~36m² · 보증금 3,536만원~". A range is given only if every row has the value. Counts
- * are not totalled, because rows that differ only in rent repeat the count of the same homes.
+ * "수원시 · 21~36m² · 보증금 3,536만원부터". A range is given only if every row has the value, and
+ * the applicant categories replace an unknown amount. Counts are not totalled, because rows that
+ * differ only in rent repeat the count of the same homes.
  */
 export function summarizeComplex(
   {regionCode, units}: ComplexGroup,
@@ -111,10 +121,13 @@ export function summarizeComplex(
   const parts = [
     regionCode && getRegionName(regionCode, getLanguage()),
     formatAreaRange(units),
-    lowestKrw > 0 &&
-      t(`detail.supply.labelledAmounts.${field}`, {
-        amount: `${formatExactKrw(lowestKrw)}~`,
-      }),
+    lowestKrw > 0
+      ? t(`detail.supply.labelledAmounts.${field}`, {
+          amount: t('detail.supply.lowestAmount', {
+            amount: formatExactKrw(lowestKrw),
+          }),
+        })
+      : formatCategories(units),
   ];
   return parts.filter(Boolean).join(' · ');
 }

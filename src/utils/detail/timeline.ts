@@ -5,6 +5,7 @@ import type {
 } from '../../types/announcement.types';
 import {deriveStatus, getPostedDate} from '../announcements/deriveStatus';
 import {formatDay, formatTime} from '../formatDate';
+import {formatStepLabel} from './formatStepLabel';
 
 export type StepState = 'past' | 'current' | 'future';
 
@@ -25,14 +26,14 @@ function completeSteps(detail: AnnouncementDetail): Step[] {
   if (lacksKind('announcement')) {
     steps.unshift({
       kind: 'announcement',
-      label: t('detail.schedule.posted'),
+      label: t('detail.schedule.steps.posted'),
       date: getPostedDate(detail),
     });
   }
   if (lacksKind('application')) {
     steps.splice(1, 0, {
       kind: 'application',
-      label: t('detail.schedule.application'),
+      label: t('detail.schedule.steps.application'),
       date: detail.applyStart,
       time: detail.applyStartTime,
       endDate: detail.applyEnd,
@@ -88,7 +89,7 @@ export function buildTimeline(
   today: string,
 ): TimelineEntry[] {
   const entries = completeSteps(detail).map<TimelineEntry>(step => ({
-    label: step.label,
+    label: formatStepLabel(step.label),
     dateText: formatStepDates(step, detail, today),
     state: getStepState(step, detail, today),
   }));
