@@ -10,6 +10,7 @@ test.use({locale: 'ko'});
 for (const scene of SCENES) {
   test(`${scene.name} has no WCAG violations`, async ({page, t}) => {
     await scene.open(page, t);
+    await scene.getScrollTarget?.(page, t).scrollIntoViewIfNeeded();
     await waitForStableScreenshot(page);
 
     const {violations} = await new AxeBuilder({page})

@@ -1,20 +1,17 @@
 import {
+  fetchApiJson,
   getCards,
+  openLoadedList,
   openOnboardedApp,
+  pressButton,
   publishAnnouncement,
   setAirplaneMode,
 } from './support/app';
 import {expect, test} from './support/fixtures';
-import {API_URL} from './support/urls';
+import {REGION_CODES, SAMPLE_TITLES} from './support/samples';
 
 // Tall enough for the virtualized list to render every card.
 const TALL_VIEWPORT = {width: 390, height: 2400};
-const SAMPLE_ENDED_YESTERDAY = 'gh-9115';
-
-async function fetchAnnouncements(request) {
-  const {items} = await (await request.get(`${API_URL}/announcements`)).json();
-  return items;
-}
 
 // At any hour, the date in at least one of the last two zones differs from Korea's.
 for (const timezoneId of [
@@ -29,17 +26,15 @@ for (const timezoneId of [
       page,
       request,
     }) => {
-      const announcements = await fetchAnnouncements(request);
-      const suwonCount = announcements.filter(({regions}) =>
-        regions.includes('41110'),
+      const {items} = await fetchApiJson(request, '/announcements');
+      const suwonCount = items.filter(({regions}) =>
+        regions.includes(REGION_CODES.suwon),
       ).length;
       await openOnboardedApp(page);
 
-      await page.getByRole('button', {name: 'Region: All regions'}).click();
+      await pressButton(page, 'Region: All regions');
       await page.getByRole('checkbox', {name: 'Suwon'}).click();
-      await page
-        .getByRole('button', {name: `Show ${suwonCount} results`})
-        .click();
+      await pressButton(page, `Show ${suwonCount} results`);
 
       await expect(getCards(page)).toHaveText(
         Array(suwonCount).fill(/Suwon|All of Gyeonggi|Check region/),
@@ -50,16 +45,15 @@ for (const timezoneId of [
       page,
       request,
     }) => {
-      const announcements = await fetchAnnouncements(request);
-      const {title} = announcements.find(
-        ({id}) => id === SAMPLE_ENDED_YESTERDAY,
-      );
+      const {items} = await fetchApiJson(request, '/announcements');
 
       await openOnboardedApp(page);
 
-      await expect(getCards(page)).toHaveCount(announcements.length);
+      await expect(getCards(page)).toHaveCount(items.length);
       const cardTexts = await getCards(page).allTextContents();
-      const endedIndex = cardTexts.findIndex(text => text.includes(title));
+      const endedIndex = cardTexts.findIndex(text =>
+        text.includes(SAMPLE_TITLES.closedYesterday),
+      );
       expect(cardTexts[endedIndex]).toMatch(/^Closed/);
       expect(endedIndex).toBeGreaterThan(
         cardTexts.findLastIndex(text => /^(Open|Upcoming)/.test(text)),
@@ -71,8 +65,7 @@ for (const timezoneId of [
 test('shows the cached list with the offline bar after an offline restart', async ({
   page,
 }) => {
-  await openOnboardedApp(page);
-  await expect(getCards(page).first()).toBeVisible();
+  await openLoadedList(page);
   await setAirplaneMode(page, true);
 
   await page.reload();
@@ -84,13 +77,10 @@ test('shows the cached list with the offline bar after an offline restart', asyn
 test('scrolls to a live announcement when its pill is pressed', async ({
   page,
 }) => {
-  await openOnboardedApp(page);
-  await expect(getCards(page).first()).toBeVisible();
-  const {title} = await publishAnnouncement(page, {
-    title: `수원 ${Date.now()} 행복주택 입주자 모집공고`,
-  });
+  await openLoadedList(page);
+  const {title} = await publishAnnouncement(page);
 
-  await page.getByRole('button', {name: '1 new announcement'}).click();
+  await pressButton(page, '1 new announcement');
 
   await expect(page.getByText(title)).toBeInViewport();
 });

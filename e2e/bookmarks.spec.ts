@@ -1,11 +1,7 @@
-import {getCards, openOnboardedApp} from './support/app';
-import {
-  addBookmark,
-  pressButton,
-  SAMPLE_TITLES,
-  swipeLeft,
-} from './support/detail';
+import {getCards, openOnboardedApp, pressButton} from './support/app';
+import {addBookmark, swipeLeft} from './support/detail';
 import {expect, test} from './support/fixtures';
+import {SAMPLE_TITLES} from './support/samples';
 
 async function openBookmarks(page) {
   await pressButton(page, 'Bookmarks');

@@ -1,13 +1,7 @@
-import {setAirplaneMode} from './support/app';
-import {
-  launchDetail,
-  openDetail,
-  pressButton,
-  SAMPLE_TITLES,
-} from './support/detail';
+import {pressButton, setAirplaneMode} from './support/app';
+import {launchDetail, openDetail} from './support/detail';
 import {expect, test} from './support/fixtures';
-
-const HWASEONG = '41590';
+import {REGION_CODES, SAMPLE_TITLES} from './support/samples';
 
 function getDetail(page) {
   return page.getByTestId('announcement-detail');
@@ -24,7 +18,9 @@ test('acceptance 8: Detail shows a deposit of 25,000,000 KRW as 2,500만원', as
 });
 
 test('expands the complex in a followed region first', async ({page}) => {
-  await launchDetail(page, SAMPLE_TITLES.fiveComplexes, {regions: [HWASEONG]});
+  await launchDetail(page, SAMPLE_TITLES.fiveComplexes, {
+    regions: [REGION_CODES.hwaseong],
+  });
 
   await expect(
     page.getByRole('button', {expanded: true}).first(),
@@ -57,7 +53,7 @@ test('shows a Detail that was opened once after an offline restart', async ({
 });
 
 test('opens the source page of a closed announcement', async ({page}) => {
-  await launchDetail(page, SAMPLE_TITLES.closed);
+  await launchDetail(page, SAMPLE_TITLES.closedYesterday);
   const pendingPage = page.context().waitForEvent('page');
 
   await pressButton(page, 'Apply on official site');

@@ -1,12 +1,12 @@
-import {enterGuideSearch, openLimits} from './scenes/guide';
-import {failApiRequests} from './support/app';
+import {failApiRequests, pressButton} from './support/app';
 import {expect, test} from './support/fixtures';
+import {enterGuideSearch, openLimits} from './support/guide';
 
 test('finds and opens an answer without the server', async ({page, t}) => {
   await failApiRequests(page, '/');
   await enterGuideSearch(page, t, 'parent 60');
 
-  await page.getByRole('button', {name: /parent aged 60/}).click();
+  await pressButton(page, /parent aged 60/);
 
   await expect(page.getByText('Not for public rentals.')).toBeVisible();
 });

@@ -1,6 +1,6 @@
-import {openNews} from './scenes/news';
-import {openTab, setAirplaneMode} from './support/app';
+import {openTab, pressButton, setAirplaneMode} from './support/app';
 import {expect, test} from './support/fixtures';
+import {openNews} from './support/news';
 
 const SUMMARIZED_TITLE = /공공임대주택 공급 계획 발표/;
 const LINK_ONLY_TITLE = /행복주택 예비입주자 순번/;
@@ -11,11 +11,11 @@ test('opens a summarized item as an article that links to the original', async (
   t,
 }) => {
   await openNews(page, t);
-  await page.getByRole('button', {name: SUMMARIZED_TITLE}).click();
+  await pressButton(page, SUMMARIZED_TITLE);
   await expect(page.getByText('Source: 경기도')).toBeVisible();
 
   const originalPage = context.waitForEvent('page');
-  await page.getByRole('button', {name: 'Read the original'}).click();
+  await pressButton(page, 'Read the original');
 
   await expect(await originalPage).toHaveTitle(SUMMARIZED_TITLE);
 });

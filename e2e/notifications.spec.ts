@@ -1,11 +1,14 @@
 import {
+  expectHeading,
   getCards,
-  openOnboardedApp,
+  openLoadedList,
   openTab,
+  pressButton,
   publishAnnouncement,
 } from './support/app';
 import {expect, test} from './support/fixtures';
 import {listPushedIds, openAppWithAlerts} from './support/push';
+import {REGION_CODES} from './support/samples';
 import {API_URL} from './support/urls';
 
 function getBanner(page) {
@@ -22,7 +25,7 @@ test('acceptance 4: a matching announcement sends one push, and tapping it opens
   });
   await getBanner(page).getByRole('button', {name: title}).click();
 
-  await expect(page.getByRole('heading', {name: title})).toBeVisible();
+  await expectHeading(page, title);
   expect(await listPushedIds(page)).toEqual([announcementId]);
 });
 
@@ -47,24 +50,23 @@ test('returns to the list from a Detail that a push opened over another tab', as
   const {title} = await publishAnnouncement(page);
   await getBanner(page).getByRole('button', {name: title}).click();
 
-  await page.getByRole('button', {name: 'Back', exact: true}).click();
+  await pressButton(page, 'Back');
 
-  await expect(
-    page.getByRole('heading', {name: 'Announcements'}),
-  ).toBeVisible();
+  await expectHeading(page, 'Announcements');
 });
 
 test('lists an announcement that was posted while the app was closed as unread', async ({
   page,
 }) => {
-  await openOnboardedApp(page, {regions: ['41450']});
-  await expect(getCards(page).first()).toBeVisible();
+  await openLoadedList(page, {regions: [REGION_CODES.hanam]});
   // Any other page closes the app, but the init script cannot use localStorage on about:blank.
   await page.goto(`${API_URL}/health`);
-  const {title} = await publishAnnouncement(page, {regionCode: '41450'});
+  const {title} = await publishAnnouncement(page, {
+    regionCode: REGION_CODES.hanam,
+  });
 
   await page.goto('/');
-  await page.getByRole('button', {name: 'Alerts, 1 unread'}).click();
+  await pressButton(page, 'Alerts, 1 unread');
 
   await expect(getCards(page).first()).toContainText(title);
 });

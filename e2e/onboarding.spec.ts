@@ -1,7 +1,7 @@
-import {getCards, openTab} from './support/app';
-import {pressButton} from './support/detail';
+import {getCards, openTab, pressButton} from './support/app';
 import {expect, test} from './support/fixtures';
 import {expectRegistration, setInitialPermission} from './support/push';
+import {REGION_CODES} from './support/samples';
 
 test('acceptance 1: the first launch shows the disclaimer, and skipping loads the list with alerts off', async ({
   page,
@@ -44,7 +44,7 @@ test('registers the picks with the server', async ({page}) => {
 
   await expectRegistration(
     page,
-    {enabled: true, regions: ['41450'], supplyTypes: ['presale']},
+    {enabled: true, regions: [REGION_CODES.hanam], supplyTypes: ['presale']},
     () => pressButton(page, 'Turn on alerts'),
   );
 });

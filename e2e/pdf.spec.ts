@@ -1,14 +1,13 @@
-import {openTab, setAirplaneMode} from './support/app';
+import {openTab, pressButton, setAirplaneMode} from './support/app';
 import {
   downloadPdf,
   getPdfPage,
   launchDetail,
   openDetail,
-  pressButton,
   routePdfRequests,
-  SAMPLE_TITLES,
 } from './support/detail';
 import {expect, test} from './support/fixtures';
+import {SAMPLE_TITLES} from './support/samples';
 
 const NOT_SAVED_MESSAGE = 'PDF not saved for offline use.';
 
@@ -46,7 +45,7 @@ test('acceptance 12: after Clear PDFs the size is 0 and the viewer needs the net
   await pressButton(page, 'Back');
   await openTab(page, 'Settings');
 
-  await page.getByRole('button', {name: /1 file · [1-9]/}).click();
+  await pressButton(page, /1 file · [1-9]/);
   await pressButton(page, 'Clear PDFs');
 
   await expect(page.getByText('0 files · 0 MB')).toBeVisible();

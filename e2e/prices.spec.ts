@@ -1,4 +1,4 @@
-import {SAMPLE_TITLES} from './support/detail';
+import {pressButton} from './support/app';
 import {expect, test} from './support/fixtures';
 import {
   getComplexRows,
@@ -7,6 +7,7 @@ import {
   openPrices,
   selectPreviousMonth,
 } from './support/prices';
+import {SAMPLE_TITLES} from './support/samples';
 
 test('acceptance 9: shows the empty message for a district and month with no deals', async ({
   page,
@@ -66,7 +67,7 @@ test('shows the deposit of an announcement above its nearby prices', async ({
 test('returns from nearby prices to the announcement', async ({page, t}) => {
   await openNearbyPrices(page, t, SAMPLE_TITLES.closingToday);
 
-  await page.getByRole('button', {name: 'Back'}).click();
+  await pressButton(page, 'Back');
 
   await expect(page.getByText('Apply on official site')).toBeVisible();
 });

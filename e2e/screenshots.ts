@@ -1,6 +1,7 @@
 // Captures each scene as screenshots/<scene>/<language>-<theme>-<width>-<text percent>.png.
 import {mkdir, writeFile} from 'node:fs/promises';
 import {SCENES} from './scenes';
+import {setTextSize} from './support/app';
 import {test} from './support/fixtures';
 import {waitForStableScreenshot} from './support/waitForStableScreenshot';
 
@@ -23,7 +24,7 @@ const VARIANTS_BY_LOCALE = {
 async function applyVariant(page, {colorScheme, viewport, textPercent}) {
   await page.emulateMedia({colorScheme});
   await page.setViewportSize(viewport);
-  await page.addStyleTag({content: `html {font-size: ${textPercent}%}`});
+  await setTextSize(page, textPercent);
 }
 
 async function extendViewportToContent(page) {
@@ -58,6 +59,9 @@ for (const [locale, variants] of Object.entries(VARIANTS_BY_LOCALE)) {
           if (scene.isFullLength) {
             await extendViewportToContent(page);
           }
+          await scene
+            .getScrollTarget?.(page, t)
+            .evaluate(element => element.scrollIntoView({block: 'center'}));
           const fileName = [
             locale,
             variant.colorScheme,

@@ -1,4 +1,11 @@
-import {openOnboardedApp, openTab, setAirplaneMode} from './support/app';
+import {
+  fetchApiJson,
+  openOnboardedApp,
+  openTab,
+  pressButton,
+  pressButtonContaining,
+  setAirplaneMode,
+} from './support/app';
 import {expect, test} from './support/fixtures';
 import {
   changePermission,
@@ -6,17 +13,21 @@ import {
   openAppWithAlerts,
   setInitialPermission,
 } from './support/push';
-import {API_URL} from './support/urls';
+import {REGION_CODES} from './support/samples';
 
 test('sends the regions that are picked in the sheet', async ({page}) => {
   await openAppWithAlerts(page);
   await openTab(page, 'Settings');
-  await page.getByRole('button', {name: 'Followed regions'}).click();
+  await pressButtonContaining(page, 'Followed regions');
 
-  await expectRegistration(page, {regions: ['41110', '41450']}, async () => {
-    await page.getByRole('checkbox', {name: 'Suwon'}).click();
-    await page.getByRole('checkbox', {name: 'Hanam'}).click();
-  });
+  await expectRegistration(
+    page,
+    {regions: [REGION_CODES.suwon, REGION_CODES.hanam]},
+    async () => {
+      await page.getByRole('checkbox', {name: 'Suwon'}).click();
+      await page.getByRole('checkbox', {name: 'Hanam'}).click();
+    },
+  );
 });
 
 test('sends an offline edit when the network returns', async ({page}) => {
@@ -49,7 +60,7 @@ test('turns alerts on once system settings allow them', async ({page}) => {
 test('keeps the chosen language after a restart', async ({page}) => {
   await openOnboardedApp(page);
   await openTab(page, 'Settings');
-  await page.getByRole('button', {name: 'Language'}).click();
+  await pressButtonContaining(page, 'Language');
   await page.getByRole('radio', {name: '한국어'}).click();
 
   await page.reload();
@@ -60,11 +71,11 @@ test('keeps the chosen language after a restart', async ({page}) => {
 test('shows the last success of every source that the server reports', async ({
   page,
 }) => {
-  const {sources} = await (await page.request.get(`${API_URL}/health`)).json();
+  const {sources} = await fetchApiJson(page.request, '/health');
   await openOnboardedApp(page);
   await openTab(page, 'Settings');
 
-  await page.getByRole('button', {name: 'Disclaimer and data sources'}).click();
+  await pressButton(page, 'Disclaimer and data sources');
 
   await expect(page.getByText(/^Last checked .*\d\d:\d\d$/)).toHaveCount(
     sources.length,

@@ -1,17 +1,13 @@
 import {expect, type WebSocketRoute} from '@playwright/test';
 import {
-  failApiRequests,
-  getCards,
-  openOnboardedApp,
-  openTab,
-  replaceApiResponse,
+  openLoadedList,
+  pressButtonContaining,
+  serveEmptyAnnouncementList,
   setAirplaneMode,
-  stallApiRequests,
 } from '../support/app';
-import {openAppWithAlerts, setInitialPermission} from '../support/push';
+import {openAppWithAlerts} from '../support/push';
+import {SAMPLE_PREFS} from '../support/samples';
 import type {Scene} from '../support/scene.types';
-
-const PREFS = {regions: ['41110', '41460']};
 
 const PUSHES = [
   {
@@ -26,139 +22,21 @@ const PUSHES = [
   },
 ];
 
-async function clickButton(page, name) {
-  await page.getByRole('button', {name}).click();
-}
-
-async function pickRegions(page, t) {
-  await page.goto('/');
-  await clickButton(page, t('onboarding.welcome.start'));
-  await page.getByRole('checkbox', {name: /수원|Suwon/}).click();
-  await page.getByRole('checkbox', {name: /용인|Yongin/}).click();
-}
-
-async function pickSupplyTypes(page, t) {
-  await pickRegions(page, t);
-  await clickButton(page, t('onboarding.regions.nextWithCount', {count: 2}));
-  await page.getByText(t('common.supplyTypes.happy')).click();
-}
-
-async function openSettings(page, t) {
-  await openAppWithAlerts(page, PREFS);
-  await openTab(page, t('common.tabs.Settings'));
-}
-
-function createSettingsRowScene(name, rowTitleKey): Scene {
-  return {
-    name,
-    async open(page, t) {
-      await openSettings(page, t);
-      await clickButton(page, t(rowTitleKey));
-      await expect(page.getByRole('dialog')).toBeInViewport({ratio: 0.99});
-    },
-  };
-}
-
-async function openAbout(page, t) {
-  await openSettings(page, t);
-  await clickButton(page, t('settings.about.title'));
-}
-
-async function clickBell(page, t) {
-  await clickButton(page, t('alerts.title'));
-}
-
 export const alertsScenes: Scene[] = [
-  {
-    name: 'onboarding-welcome',
-    isFullLength: true,
-    async open(page, t) {
-      await page.goto('/');
-      await expect(
-        page.getByText(t('settings.disclaimer.title')),
-      ).toBeVisible();
-    },
-  },
-  {name: 'onboarding-regions', open: pickRegions},
-  {name: 'onboarding-supply-types', open: pickSupplyTypes},
-  {
-    name: 'onboarding-permission',
-    isFullLength: true,
-    async open(page, t) {
-      await pickSupplyTypes(page, t);
-      await clickButton(
-        page,
-        t('onboarding.supplyTypes.nextWithCount', {count: 1}),
-      );
-    },
-  },
-  {name: 'settings', isFullLength: true, open: openSettings},
-  {
-    name: 'settings-blocked',
-    async open(page, t) {
-      await setInitialPermission(page, 'denied');
-      await openOnboardedApp(page, PREFS);
-      await openTab(page, t('common.tabs.Settings'));
-      await expect(page.getByText(t('settings.notices.blocked'))).toBeVisible();
-    },
-  },
-  {
-    name: 'settings-unsynced',
-    async open(page, t) {
-      await openSettings(page, t);
-      await failApiRequests(page, '/devices');
-      await page.getByText(t('settings.quietHours.title')).click();
-      await page
-        .getByText(t('settings.notices.unsynced'))
-        .scrollIntoViewIfNeeded();
-    },
-  },
-  createSettingsRowScene('settings-regions', 'settings.regions.title'),
-  createSettingsRowScene('settings-supply-types', 'settings.supplyTypes.title'),
-  createSettingsRowScene('settings-language', 'settings.language.title'),
-  {
-    name: 'settings-about',
-    isFullLength: true,
-    async open(page, t) {
-      await openAbout(page, t);
-      await expect(
-        page.getByText(t('settings.about.states.ok'), {exact: true}).first(),
-      ).toBeVisible();
-    },
-  },
-  {
-    name: 'settings-about-loading',
-    async open(page, t) {
-      await stallApiRequests(page, '/health');
-      await openAbout(page, t);
-      await expect(page.getByRole('progressbar').first()).toBeVisible();
-    },
-  },
-  {
-    name: 'settings-about-error',
-    async open(page, t) {
-      await failApiRequests(page, '/health');
-      await openAbout(page, t);
-      await page
-        .getByText(t('settings.about.loadFailed'))
-        .scrollIntoViewIfNeeded();
-    },
-  },
   {
     name: 'alerts-unread',
     async open(page, t) {
-      await openAppWithAlerts(page, {...PREFS, baselineIds: []});
-      await clickBell(page, t);
+      await openAppWithAlerts(page, {...SAMPLE_PREFS, baselineIds: []});
+      await pressButtonContaining(page, t('alerts.title'));
       await expect(page.getByText(t('alerts.markAllRead'))).toBeVisible();
     },
   },
   {
     name: 'alerts-disabled-offline',
     async open(page, t) {
-      await openOnboardedApp(page);
-      await expect(getCards(page).first()).toBeVisible();
+      await openLoadedList(page);
       await setAirplaneMode(page, true);
-      await clickBell(page, t);
+      await pressButtonContaining(page, t('alerts.title'));
       await expect(page.getByText(t('alerts.disabled'))).toBeVisible();
     },
   },
@@ -166,13 +44,9 @@ export const alertsScenes: Scene[] = [
     name: 'alerts-empty',
     isFullLength: true,
     async open(page, t) {
-      await replaceApiResponse(page, '/announcements', {
-        items: [],
-        nextSince: null,
-        isSnapshot: true,
-      });
-      await openAppWithAlerts(page, PREFS);
-      await clickBell(page, t);
+      await serveEmptyAnnouncementList(page);
+      await openAppWithAlerts(page, SAMPLE_PREFS);
+      await pressButtonContaining(page, t('alerts.title'));
       await expect(page.getByText(t('alerts.empty.title'))).toBeVisible();
     },
   },
@@ -182,7 +56,7 @@ export const alertsScenes: Scene[] = [
       const gatewaySocket = new Promise<WebSocketRoute>(resolve =>
         page.routeWebSocket(/\/pushes$/, resolve),
       );
-      await openAppWithAlerts(page, PREFS);
+      await openAppWithAlerts(page, SAMPLE_PREFS);
       for (const push of PUSHES) {
         (await gatewaySocket).send(JSON.stringify(push));
       }

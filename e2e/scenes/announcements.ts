@@ -1,31 +1,29 @@
 import {expect} from '@playwright/test';
 import {
+  expectOpenSheet,
   failApiRequests,
-  getCards,
+  openLoadedList,
   openOnboardedApp,
+  pressButton,
   publishAnnouncement,
-  replaceApiResponse,
+  serveEmptyAnnouncementList,
   setAirplaneMode,
   stallApiRequests,
 } from '../support/app';
+import {SAMPLE_PREFS} from '../support/samples';
 import type {Scene} from '../support/scene.types';
 
 async function openList(page) {
-  await openOnboardedApp(page, {regions: ['41110', '41460']});
-  await expect(getCards(page).first()).toBeVisible();
+  await openLoadedList(page, SAMPLE_PREFS);
 }
 
 export const announcementsScenes: Scene[] = [
   {name: 'list', open: openList},
   {
     name: 'list-ad',
-    async open(page, t) {
-      await openList(page);
-      await page
-        .getByText(t('announcements.ad'), {exact: true})
-        .first()
-        .scrollIntoViewIfNeeded();
-    },
+    open: openList,
+    getScrollTarget: (page, t) =>
+      page.getByText(t('announcements.ad'), {exact: true}).first(),
   },
   {
     name: 'list-closed',
@@ -41,6 +39,7 @@ export const announcementsScenes: Scene[] = [
     async open(page, t) {
       await openList(page);
       await page.getByText(t('announcements.filters.allRegions')).click();
+      await expectOpenSheet(page);
       await page.getByText(t('announcements.filters.followedRegions')).click();
     },
   },
@@ -48,12 +47,8 @@ export const announcementsScenes: Scene[] = [
     name: 'list-filter-sheet',
     async open(page, t) {
       await openList(page);
-      await page
-        .getByRole('button', {
-          name: t('announcements.filters.title'),
-          exact: true,
-        })
-        .click();
+      await pressButton(page, t('announcements.filters.title'));
+      await expectOpenSheet(page);
       await page
         .getByRole('dialog')
         .getByText(t('common.supplyTypes.happy'))
@@ -84,11 +79,7 @@ export const announcementsScenes: Scene[] = [
   {
     name: 'list-empty',
     async open(page, t) {
-      await replaceApiResponse(page, '/announcements', {
-        items: [],
-        nextSince: null,
-        isSnapshot: true,
-      });
+      await serveEmptyAnnouncementList(page);
       await openOnboardedApp(page);
       await expect(
         page.getByText(t('announcements.noAnnouncements.title')),

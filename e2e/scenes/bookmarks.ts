@@ -1,14 +1,18 @@
 import {expect} from '@playwright/test';
-import {getCards, openOnboardedApp} from '../support/app';
+import {
+  getCards,
+  openOnboardedApp,
+  pressButton,
+  pressButtonContaining,
+} from '../support/app';
 import {
   addBookmark,
   downloadPdf,
   launchDetail,
-  pressButton,
-  SAMPLE_TITLES,
   swipeLeft,
 } from '../support/detail';
 import {setInitialPermission} from '../support/push';
+import {SAMPLE_TITLES} from '../support/samples';
 import type {Scene} from '../support/scene.types';
 
 export const bookmarksScenes: Scene[] = [
@@ -39,8 +43,8 @@ export const bookmarksScenes: Scene[] = [
       await openOnboardedApp(page);
       await addBookmark(page, t, SAMPLE_TITLES.fiveComplexes);
       await page.reload();
-      await page.getByRole('button', {name: t('alerts.title')}).click();
-      await page.getByText(t('reminders.upcoming')).scrollIntoViewIfNeeded();
+      await pressButtonContaining(page, t('alerts.title'));
     },
+    getScrollTarget: (page, t) => page.getByText(t('reminders.upcoming')),
   },
 ];

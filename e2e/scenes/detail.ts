@@ -1,18 +1,14 @@
 import {expect} from '@playwright/test';
 import {
+  expectHeading,
   failApiRequests,
   setAirplaneMode,
   stallApiRequests,
 } from '../support/app';
-import {
-  launchDetail,
-  patchDetailResponses,
-  SAMPLE_TITLES,
-} from '../support/detail';
+import {launchDetail, patchDetailResponses} from '../support/detail';
+import {REGION_CODES, SAMPLE_TITLES} from '../support/samples';
 import type {Scene} from '../support/scene.types';
 import {API_URL} from '../support/urls';
-import {bookmarksScenes} from './bookmarks';
-import {pdfScenes} from './pdf';
 
 const MINIMUM_AMOUNT_UNIT = {
   regionCode: '41360',
@@ -24,10 +20,8 @@ const MINIMUM_AMOUNT_UNIT = {
 };
 
 async function openLoadedDetail(page, t, title) {
-  await launchDetail(page, title, {regions: ['41590']});
-  await expect(
-    page.getByRole('heading', {name: t('detail.supply.title')}),
-  ).toBeVisible();
+  await launchDetail(page, title, {regions: [REGION_CODES.hwaseong]});
+  await expectHeading(page, t('detail.supply.title'));
 }
 
 function createSampleScene(name: string, title: string): Scene {
@@ -44,13 +38,14 @@ export const detailScenes: Scene[] = [
   createSampleScene('detail-deposit-only', SAMPLE_TITLES.depositOnly),
   createSampleScene('detail-no-deadline', SAMPLE_TITLES.noDeadline),
   createSampleScene('detail-no-pdf', SAMPLE_TITLES.noPdf),
-  createSampleScene('detail-closed', SAMPLE_TITLES.closed),
+  createSampleScene('detail-closed', SAMPLE_TITLES.closedYesterday),
   {
     name: 'detail-documents',
     async open(page, t) {
       await openLoadedDetail(page, t, SAMPLE_TITLES.open);
       await page.getByRole('checkbox').first().click();
     },
+    getScrollTarget: page => page.getByRole('checkbox').first(),
   },
   {
     name: 'detail-general-guidance',
@@ -103,6 +98,4 @@ export const detailScenes: Scene[] = [
       await expect(page.getByText(t('detail.notFound.title'))).toBeVisible();
     },
   },
-  ...pdfScenes,
-  ...bookmarksScenes,
 ];

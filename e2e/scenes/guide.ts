@@ -1,23 +1,9 @@
 import {expect} from '@playwright/test';
-import {openOnboardedApp, openTab} from '../support/app';
+import {expectHeading, pressButtonContaining} from '../support/app';
+import {launchDetail, patchDetailResponses} from '../support/detail';
+import {enterGuideSearch, openGuide, openLimits} from '../support/guide';
+import {SAMPLE_TITLES} from '../support/samples';
 import type {Scene} from '../support/scene.types';
-
-export async function openGuide(page, t) {
-  await openOnboardedApp(page);
-  await openTab(page, t('common.tabs.Guide'));
-  await expect(page.getByText(t('guide.introduction.title'))).toBeVisible();
-}
-
-export async function openLimits(page, t) {
-  await openGuide(page, t);
-  await page.getByText(t('guide.limits.title')).click();
-  await expect(page.getByText(t('guide.limits.disclaimer'))).toBeVisible();
-}
-
-export async function enterGuideSearch(page, t, searchText) {
-  await openGuide(page, t);
-  await page.getByPlaceholder(t('guide.searchPlaceholder')).fill(searchText);
-}
 
 export const guideScenes: Scene[] = [
   {name: 'guide', open: openGuide, isFullLength: true},
@@ -54,8 +40,8 @@ export const guideScenes: Scene[] = [
     async open(page, t) {
       const name = t('guide.glossary.title');
       await openGuide(page, t);
-      await page.getByRole('button', {name}).click();
-      await expect(page.getByRole('heading', {name})).toBeVisible();
+      await pressButtonContaining(page, name);
+      await expectHeading(page, name);
     },
   },
   {name: 'guide-limits', open: openLimits, isFullLength: true},
@@ -73,6 +59,16 @@ export const guideScenes: Scene[] = [
       await page
         .getByRole('radio', {name: t('common.supplyTypes.integrated')})
         .click();
+    },
+  },
+  {
+    name: 'guide-limits-no-table',
+    isFullLength: true,
+    async open(page, t) {
+      await patchDetailResponses(page, {supplyType: 'other'});
+      await launchDetail(page, SAMPLE_TITLES.open);
+      await page.getByText(t('detail.eligibility.limitsLink')).click();
+      await expectHeading(page, t('guide.limits.noPrograms.title'));
     },
   },
 ];

@@ -1,22 +1,19 @@
-import {expect} from '@playwright/test';
+import {expect, type Route} from '@playwright/test';
 import {
+  expectHeading,
   failApiRequests,
-  openOnboardedApp,
   openTab,
   replaceApiResponse,
   setAirplaneMode,
   stallApiRequests,
 } from '../support/app';
+import {openNews, openNewsTab} from '../support/news';
 import type {Scene} from '../support/scene.types';
+import {API_URL} from '../support/urls';
 
-async function openNewsTab(page, t) {
-  await openOnboardedApp(page);
-  await openTab(page, t('common.tabs.News'));
-}
-
-export async function openNews(page, t) {
-  await openNewsTab(page, t);
-  await expect(page.getByTestId('news-item').first()).toBeVisible();
+async function openFirstArticle(page, t) {
+  await page.getByTestId('news-list').getByRole('button').first().click();
+  await expect(page.getByText(t('news.article.openOriginal'))).toBeVisible();
 }
 
 export const newsScenes: Scene[] = [
@@ -26,10 +23,22 @@ export const newsScenes: Scene[] = [
     isFullLength: true,
     async open(page, t) {
       await openNews(page, t);
-      await page.getByTestId('news-list').getByRole('button').first().click();
-      await expect(
-        page.getByText(t('news.article.openOriginal')),
-      ).toBeVisible();
+      await openFirstArticle(page, t);
+    },
+  },
+  {
+    name: 'news-article-missing',
+    async open(page, t) {
+      await openNews(page, t);
+      await openTab(page, t('common.tabs.Guide'));
+      // Returning to the tab starts a sync, which is answered once the article is open.
+      const pendingSync = new Promise<Route>(resolve =>
+        page.route(`${API_URL}/news`, resolve),
+      );
+      await openTab(page, t('common.tabs.News'));
+      await openFirstArticle(page, t);
+      await (await pendingSync).fulfill({json: {items: []}});
+      await expectHeading(page, t('news.article.notFound'));
     },
   },
   {

@@ -1,14 +1,18 @@
 import {expect} from '@playwright/test';
-import {openTab, setAirplaneMode} from '../support/app';
+import {
+  expectOpenSheet,
+  openTab,
+  pressButton,
+  setAirplaneMode,
+} from '../support/app';
 import {
   downloadPdf,
   getPdfPage,
   launchDetail,
   patchDetailResponses,
-  pressButton,
   routePdfRequests,
-  SAMPLE_TITLES,
 } from '../support/detail';
+import {SAMPLE_TITLES} from '../support/samples';
 import type {Scene} from '../support/scene.types';
 
 /** A scene of the viewer, which is opened after `arrange` and shows the text of `messageKey`. */
@@ -71,7 +75,7 @@ export const pdfScenes: Scene[] = [
       await pressButton(page, t('common.back'));
       await openTab(page, t('common.tabs.Settings'));
       await page.getByText(t('pdf.clear.title')).click();
-      await expect(page.getByRole('dialog')).toBeVisible();
+      await expectOpenSheet(page);
     },
   },
 ];

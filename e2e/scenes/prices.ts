@@ -1,11 +1,11 @@
 import {expect} from '@playwright/test';
 import {
+  expectHeading,
   failApiRequests,
   replaceApiResponse,
   setAirplaneMode,
   stallApiRequests,
 } from '../support/app';
-import {SAMPLE_TITLES} from '../support/detail';
 import {
   getComplexRows,
   openNearbyPrices,
@@ -13,10 +13,8 @@ import {
   openPrices,
   selectPreviousMonth,
 } from '../support/prices';
+import {REGION_CODES, SAMPLE_TITLES} from '../support/samples';
 import type {Scene} from '../support/scene.types';
-
-const YEONCHEON = '41800';
-const PROVINCE_WIDE_TITLE = '예비입주자 정기 모집공고';
 
 async function openComplexList(page, t) {
   await openPrices(page, t);
@@ -27,10 +25,6 @@ async function openComplex(page, t) {
   await openPrices(page, t);
   await selectPreviousMonth(page, t);
   await getComplexRows(page).first().click();
-}
-
-async function expectHeading(page, name) {
-  await expect(page.getByRole('heading', {name})).toBeVisible();
 }
 
 export const pricesScenes: Scene[] = [
@@ -64,7 +58,7 @@ export const pricesScenes: Scene[] = [
     name: 'prices-no-transactions',
     isFullLength: true,
     async open(page, t) {
-      await openPrices(page, t, YEONCHEON);
+      await openPrices(page, t, REGION_CODES.yeoncheon);
       await expectHeading(page, t('prices.noTransactions.title'));
     },
   },
@@ -114,7 +108,7 @@ export const pricesScenes: Scene[] = [
   },
   {
     name: 'prices-nearby-province',
-    open: (page, t) => openNearbyPrices(page, t, PROVINCE_WIDE_TITLE),
+    open: (page, t) => openNearbyPrices(page, t, SAMPLE_TITLES.provinceWide),
   },
   {
     name: 'prices-complex',

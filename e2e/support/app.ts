@@ -1,5 +1,7 @@
-import {expect, type Page} from '@playwright/test';
+import {type APIRequestContext, expect, type Page} from '@playwright/test';
+import {REGION_CODES} from './samples';
 import {API_URL, PREVIEW_URL, UPSTREAM_URL} from './urls';
+import {waitForStableScreenshot} from './waitForStableScreenshot';
 
 /** Opens the app as a user who has finished onboarding. `page.reload()` restarts it. */
 export async function openOnboardedApp(page: Page, prefs = {}) {
@@ -13,12 +15,43 @@ export async function openOnboardedApp(page: Page, prefs = {}) {
   await page.goto('/');
 }
 
+export async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', {name, exact: true}).click();
+}
+
+/** Presses a button whose name has more than `text`, such as a row's description or a count. */
+export async function pressButtonContaining(page: Page, text: string) {
+  await page.getByRole('button', {name: text}).click();
+}
+
+export async function expectHeading(page: Page, name: string) {
+  await expect(page.getByRole('heading', {name})).toBeVisible();
+}
+
+/** A click during the animation would scroll the sheet's container and displace the sheet. */
+export async function expectOpenSheet(page: Page) {
+  await expect(page.getByRole('dialog')).toBeInViewport({ratio: 0.99});
+  await waitForStableScreenshot(page);
+}
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', {name, exact: true}).click();
 }
 
 export function getCards(page: Page) {
   return page.getByTestId('announcement-card').filter({visible: true});
+}
+
+export async function openLoadedList(page: Page, prefs = {}) {
+  await openOnboardedApp(page, prefs);
+  await expect(getCards(page).first()).toBeVisible();
+}
+
+/** The preview's equivalent of the system's text size. */
+export async function setTextSize(page: Page, textPercent: number) {
+  await page.evaluate(fontSize => {
+    document.documentElement.style.fontSize = fontSize;
+  }, `${textPercent}%`);
 }
 
 /** Cuts the network. The preview's own files stay available, as an installed app's do. */
@@ -37,6 +70,13 @@ export async function setAirplaneMode(page: Page, isEnabled: boolean) {
   await page.evaluate(
     "navigator.connection.dispatchEvent(new Event('change'))",
   );
+}
+
+export async function fetchApiJson(
+  request: APIRequestContext,
+  pathname: string,
+) {
+  return (await request.get(`${API_URL}${pathname}`)).json();
 }
 
 function matchApiPath(pathname: string) {
@@ -61,9 +101,17 @@ export async function replaceApiResponse(
   await page.route(matchApiPath(pathname), route => route.fulfill({json}));
 }
 
+export async function serveEmptyAnnouncementList(page: Page) {
+  await replaceApiResponse(page, '/announcements', {
+    items: [],
+    nextSince: null,
+    isSnapshot: true,
+  });
+}
+
 /** Posts on the fake GH site and waits for the collector. Returns `{announcementId, title}`. */
 export async function publishAnnouncement(page: Page, post = {}) {
-  const data = {supplyType: 'happy', regionCode: '41110', ...post};
+  const data = {supplyType: 'happy', regionCode: REGION_CODES.suwon, ...post};
   const response = await page.request.post(
     `${UPSTREAM_URL}/dev/announcements`,
     {data},

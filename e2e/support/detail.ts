@@ -1,32 +1,17 @@
 import {expect, type Locator, type Page, type Route} from '@playwright/test';
 import type {TFunction} from 'i18next';
-import {getCards, openOnboardedApp} from './app';
+import {expectHeading, getCards, openOnboardedApp, pressButton} from './app';
 import {API_URL, UPSTREAM_URL} from './urls';
-
-/** Parts of the titles of the development server's sample posts. */
-export const SAMPLE_TITLES = {
-  closingToday: '광교호수마루',
-  open: '다산물빛마을',
-  depositOnly: '평촌느티울',
-  noDeadline: '전곡한여울',
-  fiveComplexes: '통합 모집공고',
-  noPdf: '세교누리',
-  closed: '삼송별마루',
-};
 
 const SWIPE_STEP_COUNT = 10;
 const SWIPE_STEP_PIXELS = 15;
-
-export async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', {name, exact: true}).click();
-}
 
 /** Opens a Detail from the announcements list. */
 export async function openDetail(page: Page, title: string) {
   await page.getByRole('searchbox').fill(title);
   await expect(getCards(page)).toHaveCount(1);
   await getCards(page).filter({hasText: title}).click();
-  await expect(page.getByRole('heading', {name: title})).toBeVisible();
+  await expectHeading(page, title);
 }
 
 export async function launchDetail(page: Page, title: string, prefs = {}) {

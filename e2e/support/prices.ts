@@ -1,7 +1,14 @@
 import {expect, type Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
-import {openOnboardedApp, openTab} from './app';
-import {launchDetail, pressButton} from './detail';
+import {
+  expectOpenSheet,
+  openOnboardedApp,
+  openTab,
+  pressButton,
+  pressButtonContaining,
+} from './app';
+import {launchDetail} from './detail';
+import {REGION_CODES} from './samples';
 
 export function getComplexRows(page: Page) {
   return page.getByTestId('complex-row').filter({visible: true});
@@ -10,7 +17,7 @@ export function getComplexRows(page: Page) {
 export async function openPrices(
   page: Page,
   t: TFunction,
-  regionCode = '41110',
+  regionCode = REGION_CODES.suwon,
 ) {
   await openOnboardedApp(page, {regions: [regionCode]});
   await openTab(page, t('common.tabs.Prices'));
@@ -22,8 +29,8 @@ export async function openPicker(
   picker: 'districtPicker' | 'monthPicker',
 ) {
   const name = t(`prices.${picker}.button`, {selection: ''});
-  await page.getByRole('button', {name}).click();
-  await expect(page.getByRole('dialog')).toBeVisible();
+  await pressButtonContaining(page, name);
+  await expectOpenSheet(page);
 }
 
 /** The previous month is complete, so its transactions do not depend on today's date. */

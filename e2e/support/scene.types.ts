@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
 
 /** One screen in one state. Each scene is captured by `npm run screenshots` and checked by axe. */
@@ -8,4 +8,6 @@ export interface Scene {
   open: (page: Page, t: TFunction) => Promise<void>;
   /** Captures the scrolling content too, not only the first screenful. */
   isFullLength?: boolean;
+  /** The element that each variant scrolls into view. */
+  getScrollTarget?: (page: Page, t: TFunction) => Locator;
 }
