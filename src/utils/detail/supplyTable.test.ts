@@ -101,3 +101,15 @@ it.each([
 
   expect(summarizeComplex(group, 'depositKrw')).toBe(expected);
 });
+
+it('names each category of a complex without amounts once', () => {
+  const units = ['대학생,청년', '청년(주거약자)', '청년, 고령자'].map(
+    category => buildSupplyUnit({...NO_AMOUNTS, category}),
+  );
+
+  const [group] = groupByComplex(units, []);
+
+  expect(summarizeComplex(group, 'depositKrw')).toBe(
+    '수원시 · 16m² · 대학생, 청년, 고령자',
+  );
+});

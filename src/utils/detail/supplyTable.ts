@@ -105,7 +105,11 @@ function formatAreaRange(units: readonly SupplyUnit[]): string | null {
 }
 
 function formatCategories(units: readonly SupplyUnit[]): string {
-  return [...new Set(units.flatMap(unit => unit.category ?? []))].join(', ');
+  // One row can list several categories, each with a qualifier: "대학생,청년(소득 없음)".
+  const names = units
+    .flatMap(({category}) => category?.replace(/\(.*?\)/g, '').split(',') ?? [])
+    .map(name => name.trim());
+  return [...new Set(names)].filter(Boolean).join(', ');
 }
 
 /**
