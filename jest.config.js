@@ -9,5 +9,7 @@ module.exports = {
     'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@dr.pogodin|nativewind|react-freeze|lodash-es)/)',
   ],
   // A test's first render also transpiles React Native, which is slow with a cold cache.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
+  // A worker with a large heap exits too slowly, and Jest reports that as a leak.
+  workerIdleMemoryLimit: '512MB',
 };

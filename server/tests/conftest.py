@@ -5,8 +5,10 @@ from pathlib import Path
 import pytest
 from hypothesis import settings as hypothesis_settings
 from psycopg import sql
+from sqlalchemy import MetaData, NullPool, create_engine
 
 from app.context import open_context
+from app.database import to_driver_url
 from dev.databases import connect_to_database, create_temporary_database
 from dev.loopback import LOOPBACK_HOST, build_loopback_url
 from dev.settings import IsolatedSettings, get_upstream_urls
@@ -24,16 +26,22 @@ def migrated_database_url():
         yield url
 
 
+@pytest.fixture(scope="session")
+def table_names(migrated_database_url):
+    """Each table precedes the tables that it references."""
+    metadata = MetaData()
+    metadata.reflect(create_engine(to_driver_url(migrated_database_url), poolclass=NullPool))
+    names = [table.name for table in reversed(metadata.sorted_tables)]
+    return [name for name in names if name != "alembic_version"]
+
+
 @pytest.fixture
-def database_url(migrated_database_url):
+def database_url(migrated_database_url, table_names):
     """The URL of the session's database, with every table empty."""
     with connect_to_database(migrated_database_url) as connection:
-        table_names = connection.execute(
-            "SELECT tablename FROM pg_tables"
-            " WHERE schemaname = 'public' AND tablename <> 'alembic_version'"
-        )
-        identifiers = sql.SQL(", ").join(sql.Identifier(name) for (name,) in table_names)
-        connection.execute(sql.SQL("TRUNCATE {} RESTART IDENTITY").format(identifiers))
+        # TRUNCATE would recreate each table's files, which is slower for small tables.
+        for table_name in table_names:
+            connection.execute(sql.SQL("DELETE FROM {}").format(sql.Identifier(table_name)))
     return migrated_database_url
 
 
