@@ -48,3 +48,21 @@ test('registers the picks with the server', async ({page}) => {
     () => pressButton(page, 'Turn on alerts'),
   );
 });
+
+for (const buttonName of ['Turn on alerts', 'Not now']) {
+  test(`filters the list by the picked region after ${buttonName}`, async ({
+    page,
+  }) => {
+    await page.goto('/');
+    await pressButton(page, 'Get started');
+    await page.getByRole('checkbox', {name: 'Hanam'}).click();
+    await pressButton(page, '1 selected · Next');
+    await pressButton(page, 'All types · Next');
+
+    await pressButton(page, buttonName);
+
+    await expect(
+      page.getByRole('button', {name: 'Region: Hanam'}),
+    ).toBeVisible();
+  });
+}

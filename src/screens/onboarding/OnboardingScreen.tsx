@@ -14,6 +14,7 @@ import {
   type OnboardingStep,
   useOnboarding,
 } from '../../hooks/useOnboarding';
+import {updateFilters} from '../../stores/filter.store';
 import type {FollowedSelection} from '../../types/prefs.types';
 
 function getButtonLabel(
@@ -46,17 +47,28 @@ export function OnboardingScreen() {
     [step, t],
   );
 
+  // The list opens on the regions that were just picked.
+  function presetRegionFilter() {
+    updateFilters({regions: draft.regions});
+  }
+
+  function handleAllow() {
+    presetRegionFilter();
+    onboarding.finishWithAlerts();
+  }
+
+  function handleDecline() {
+    presetRegionFilter();
+    onboarding.finishWithoutAlerts();
+  }
+
   return (
     <Screen>
       <OnboardingHeader
         stepIndex={stepIndex}
         exitLabel={t(isLastStep ? 'onboarding.notNow' : 'onboarding.skip')}
         onBack={onboarding.showPreviousStep}
-        onExit={
-          isLastStep
-            ? onboarding.finishWithoutAlerts
-            : onboarding.skipOnboarding
-        }
+        onExit={isLastStep ? handleDecline : onboarding.skipOnboarding}
       />
       {/* The key resets the scroll position for each step. */}
       <ScreenScrollView key={step}>
@@ -72,9 +84,7 @@ export function OnboardingScreen() {
         <Button
           label={getButtonLabel(t, step, draft)}
           isBusy={onboarding.isRequestingPermission}
-          onPress={
-            isLastStep ? onboarding.finishWithAlerts : onboarding.showNextStep
-          }
+          onPress={isLastStep ? handleAllow : onboarding.showNextStep}
         />
       </View>
     </Screen>
