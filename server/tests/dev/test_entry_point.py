@@ -16,15 +16,17 @@ from dev.loopback import DevPorts, build_loopback_url, create_listener
 from tests.support.announcements import insert_announcement
 
 TIMEOUT_SECONDS = 120
+# Below the ephemeral range, where another test's connection could take a port before it is bound.
+CANDIDATE_API_PORTS = range(20_000, 21_000)
 
 
 def find_free_api_port():
-    while True:
+    for api_port in CANDIDATE_API_PORTS:
         with suppress(OSError), ExitStack() as stack:
-            api_port = stack.enter_context(create_listener()).getsockname()[1]
-            for port in DevPorts.from_api_port(api_port)[1:]:
+            for port in DevPorts.from_api_port(api_port):
                 stack.enter_context(create_listener(port))
             return api_port
+    raise RuntimeError(f"No free port in {CANDIDATE_API_PORTS}")
 
 
 @contextmanager
@@ -56,6 +58,7 @@ def test_stops_every_process_and_drops_the_database_on_a_signal(send_signal, sto
     port, application_name = find_free_api_port(), uuid4().hex
     with start_entry_point(port, PGAPPNAME=application_name) as process:
         api_url = process.stdout.readline().removeprefix("API: ").strip()
+        assert api_url, process.stderr.read()
         httpx.get(f"{api_url}/health", timeout=TIMEOUT_SECONDS).raise_for_status()
         [database_name] = query_first_row(
             "SELECT datname FROM pg_stat_activity WHERE application_name = %s", application_name
