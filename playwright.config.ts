@@ -13,6 +13,8 @@ export default defineConfig({
   reporter: 'list',
   // Tests share one server, and some publish announcements that every open page would receive.
   workers: 1,
+  // That report only recommends more workers.
+  reportSlowTests: null,
   timeout: 120_000,
   expect: {timeout: 30_000},
   use: {
